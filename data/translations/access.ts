@@ -1,0 +1,3 @@
+import { defineTranslations } from '@/data/translations/defineTranslations';
+
+export const access = defineTranslations({ en: {}, uk: {}, pl: {}, de: {} });

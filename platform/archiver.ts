@@ -1,0 +1,18 @@
+export interface ArchiveEntry {
+  path: string;
+  /** The uncompressed size that the archive declares. */
+  sizeBytes: number;
+  isDirectory: boolean;
+}
+
+export interface Archiver {
+  /** Puts the contents of `sourceDirectory` at the root of a new zip file. */
+  zipDirectory: (sourceDirectory: string, archivePath: string) => Promise<void>;
+  listEntries: (archivePath: string) => Promise<ArchiveEntry[]>;
+  /** Verifies checksums. A failure can leave partial output in `targetDirectory`. */
+  extractEntries: (
+    archivePath: string,
+    targetDirectory: string,
+    entryPaths: string[],
+  ) => Promise<void>;
+}
