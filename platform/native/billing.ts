@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { Billing } from '@/platform/billing';
+
+export const billing = {} as Billing;

@@ -1,0 +1,12 @@
+// RNFS and the zip library take plain paths; Expo modules take percent-encoded URIs.
+
+const FILE_SCHEME = 'file://';
+
+export function toFileUri(path: string): string {
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
+/** Returns null for any other scheme, such as Android's `content://`. */
+export function toFilePath(uri: string): string | null {
+  return uri.startsWith(FILE_SCHEME) ? decodeURIComponent(uri.slice(FILE_SCHEME.length)) : null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { ImageProcessor } from '@/platform/photos';
+
+export const imageProcessor = {} as ImageProcessor;

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { Notifications } from '@/platform/notifications';
+
+export const notifications = {} as Notifications;
