@@ -1,0 +1,5 @@
+// SCAFFOLD
+/** For Schedule: the dismissible prompt. Has no outer margin. */
+export function BackupPrompt(): null {
+  return null;
+}
