@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PaywallScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function BackupScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function RestoreScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ClientImportScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ClientDetailScreen(): null {
+  return null;
+}

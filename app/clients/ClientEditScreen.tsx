@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ClientEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ClientPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ClientsSection(): null {
+  return null;
+}

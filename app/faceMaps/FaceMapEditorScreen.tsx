@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function FaceMapEditorScreen(): null {
+  return null;
+}

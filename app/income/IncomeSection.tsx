@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function IncomeSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PhotoCompareScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ProcedureEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ProcedurePickerScreen(): null {
+  return null;
+}

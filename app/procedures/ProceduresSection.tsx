@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ProceduresSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ScheduleSection(): null {
+  return null;
+}

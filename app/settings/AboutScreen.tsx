@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AboutScreen(): null {
+  return null;
+}

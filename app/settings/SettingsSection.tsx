@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SettingsSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function VisitCardScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function VisitEditScreen(): null {
+  return null;
+}
