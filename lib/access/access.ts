@@ -26,7 +26,7 @@ export class AccessDeniedError extends Error {
   }
 }
 
-function isEntitled({ active, expiresAt }: Entitlement, now: Date): boolean {
+export function isEntitled({ active, expiresAt }: Entitlement, now: Date): boolean {
   if (!active || expiresAt === null) return active;
   return now.getTime() < Date.parse(expiresAt) + ENTITLEMENT_GRACE_DAYS * MS_PER_DAY;
 }
