@@ -34,6 +34,10 @@ export const visits = sqliteTable(
     index('visits_status_start').on(table.status, table.startAt),
     index('visits_client_start').on(table.clientId, table.startAt),
     index('visits_procedure').on(table.procedureId),
+    index('visits_reminder_start').on(table.reminderOffsetMin, table.status, table.startAt),
+    index('visits_notification')
+      .on(table.notificationId)
+      .where(sql`${table.notificationId} is not null`),
     check('visits_start_at', sql`${table.startAt} is strftime('%Y-%m-%dT%H:%M', ${table.startAt})`),
     check(
       'visits_duration',
