@@ -31,9 +31,9 @@ CREATE TABLE `clients` (
 	CONSTRAINT "clients_birth_date" CHECK("clients"."birth_date" is date("clients"."birth_date"))
 );
 --> statement-breakpoint
-CREATE INDEX `clients_sort_en` ON `clients` (`sort_key_en`,`id`);--> statement-breakpoint
-CREATE INDEX `clients_sort_pl` ON `clients` (`sort_key_pl`,`id`);--> statement-breakpoint
-CREATE INDEX `clients_sort_uk` ON `clients` (`sort_key_uk`,`id`);--> statement-breakpoint
+CREATE INDEX `clients_sort_en` ON `clients` (`sort_key_en`,`id`,`search_key`,`phone_digits`);--> statement-breakpoint
+CREATE INDEX `clients_sort_pl` ON `clients` (`sort_key_pl`,`id`,`search_key`,`phone_digits`);--> statement-breakpoint
+CREATE INDEX `clients_sort_uk` ON `clients` (`sort_key_uk`,`id`,`search_key`,`phone_digits`);--> statement-breakpoint
 CREATE TABLE `face_maps` (
 	`id` text PRIMARY KEY NOT NULL,
 	`visit_id` text NOT NULL,

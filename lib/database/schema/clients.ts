@@ -27,9 +27,10 @@ export const clients = sqliteTable(
     sortKeyUk: text('sort_key_uk').notNull(),
   },
   (table) => [
-    index('clients_sort_en').on(table.sortKeyEn, table.id),
-    index('clients_sort_pl').on(table.sortKeyPl, table.id),
-    index('clients_sort_uk').on(table.sortKeyUk, table.id),
+    // The search keys are included, so that a search reads only the rows that match.
+    index('clients_sort_en').on(table.sortKeyEn, table.id, table.searchKey, table.phoneDigits),
+    index('clients_sort_pl').on(table.sortKeyPl, table.id, table.searchKey, table.phoneDigits),
+    index('clients_sort_uk').on(table.sortKeyUk, table.id, table.searchKey, table.phoneDigits),
     check('clients_name', buildRangeCheck(sql`length(${table.fullName})`, 1, MAX_NAME_LENGTH)),
     check('clients_skin_type', buildEnumCheck(table.skinType, SKIN_TYPES)),
     check('clients_birth_date', sql`${table.birthDate} is date(${table.birthDate})`),
