@@ -4,12 +4,17 @@ import { cleanLine } from '@/utils/text';
 const MINOR_PER_MAJOR = 100;
 const CURRENCY_MARK = '(?:[€$₴£]|zł|kč|грн\\.?|eur|usd|uah|pln|gbp|chf|czk|cad|aud)';
 const OUTER_CURRENCY_MARK = new RegExp(`^${CURRENCY_MARK} ?| ?${CURRENCY_MARK}$`, 'i');
+/** German and Polish price lists write a whole amount as `50,-`. */
+const WHOLE_AMOUNT_DASH = /[.,][-–]$/;
 /** An integer part, plain or grouped in threes by one separator, then up to two decimals. */
 const PRICE_PATTERN = /^(\d*|[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:([.,])(\d{0,2}))?$/;
 
 /** Parses a typed price into minor units. Returns null when `text` is not a non-negative price. */
 export function parsePriceMinor(text: string): number | null {
-  const match = PRICE_PATTERN.exec(cleanLine(text).replace(OUTER_CURRENCY_MARK, ''));
+  const numberText = cleanLine(text)
+    .replace(OUTER_CURRENCY_MARK, '')
+    .replace(WHOLE_AMOUNT_DASH, '');
+  const match = PRICE_PATTERN.exec(numberText);
   if (!match) return null;
 
   const [, integerPart = '', groupSeparator, decimalSeparator, fractionPart = ''] = match;

@@ -32,7 +32,8 @@ export type RootStackParams = {
   ClientEdit: {
     /** Absent for a new client. */
     clientId?: string;
-    initialName?: string;
+    /** What was searched for; it prefills the name, phone or e-mail of a new client. */
+    searchText?: string;
     /** Returns to Visit edit with the new client picked, in place of opening Client detail. */
     isForVisit?: boolean;
   };
@@ -50,7 +51,7 @@ export type RootStackParams = {
     pickedClientId?: string;
     pickedProcedureId?: string;
   };
-  ProcedureEdit: { procedureId?: string };
+  ProcedureEdit: { procedureId?: string; initialName?: string };
   ProcedurePicker: undefined;
   FaceMapEditor: { visitId: string; phase: FaceMapPhase };
   /** With `visitId`, the viewer pages through that visit's photos only. */
