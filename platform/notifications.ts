@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/utils/emitter';
 
+/** `undetermined`: the system prompt can still be shown. On Android that includes a first refusal. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface NotificationRequest {

@@ -1,3 +1,48 @@
 import { defineTranslations } from '@/data/translations/defineTranslations';
 
-export const reminders = defineTranslations({ en: {}, uk: {}, pl: {}, de: {} });
+export const reminders = defineTranslations({
+  en: {
+    text: 'Visit: {{client}} – {{procedure}} at {{time}}',
+    channelName: 'Visit reminders',
+    syncFailed: 'Your visits are saved, but their reminders could not be set.',
+    promptDenied: 'Saved. Reminders need notifications to be allowed.',
+    visitDeleted: 'The visit for this reminder has been deleted.',
+    blockedTitle: 'Reminders are off',
+    blockedText: 'Glowfile is not allowed to send notifications. Your visits still save as usual.',
+    allow: 'Allow notifications',
+    settingsFailed: 'Please allow notifications for Glowfile in your device’s settings.',
+  },
+  uk: {
+    text: 'Візит: {{client}} – {{procedure}} о {{time}}',
+    channelName: 'Нагадування про візити',
+    syncFailed: 'Візити збережено, але нагадування встановити не вдалося.',
+    promptDenied: 'Збережено. Для нагадувань потрібно дозволити сповіщення.',
+    visitDeleted: 'Візит із цього нагадування видалено.',
+    blockedTitle: 'Нагадування вимкнено',
+    blockedText: 'Glowfile не має дозволу надсилати сповіщення. Візити зберігаються як завжди.',
+    allow: 'Дозволити сповіщення',
+    settingsFailed: 'Дозвольте сповіщення для Glowfile у налаштуваннях пристрою.',
+  },
+  pl: {
+    text: 'Wizyta: {{client}} – {{procedure}} o {{time}}',
+    channelName: 'Przypomnienia o wizytach',
+    syncFailed: 'Wizyty są zapisane, ale nie udało się ustawić przypomnień.',
+    promptDenied: 'Zapisano. Przypomnienia wymagają zgody na powiadomienia.',
+    visitDeleted: 'Wizyta z tego przypomnienia została usunięta.',
+    blockedTitle: 'Przypomnienia są wyłączone',
+    blockedText: 'Glowfile nie ma zgody na wysyłanie powiadomień. Wizyty zapisują się jak zwykle.',
+    allow: 'Włącz powiadomienia',
+    settingsFailed: 'Zezwól na powiadomienia Glowfile w ustawieniach urządzenia.',
+  },
+  de: {
+    text: 'Termin: {{client}} – {{procedure}} um {{time}}',
+    channelName: 'Terminerinnerungen',
+    syncFailed: 'Ihre Termine sind gespeichert, aber die Erinnerungen ließen sich nicht stellen.',
+    promptDenied: 'Gespeichert. Für Erinnerungen müssen Mitteilungen erlaubt sein.',
+    visitDeleted: 'Der Termin zu dieser Erinnerung wurde gelöscht.',
+    blockedTitle: 'Erinnerungen sind aus',
+    blockedText: 'Glowfile darf keine Mitteilungen senden. Termine werden wie gewohnt gespeichert.',
+    allow: 'Mitteilungen erlauben',
+    settingsFailed: 'Bitte erlauben Sie Mitteilungen für Glowfile in den Geräteeinstellungen.',
+  },
+});
