@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -21,14 +22,7 @@ interface DialogProps {
 const MAX_DIALOG_WIDTH = 440;
 
 const styles = StyleSheet.create({
-  wrapper: { padding: SPACING.sm },
-  container: {
-    width: '100%',
-    maxWidth: MAX_DIALOG_WIDTH,
-    maxHeight: '100%',
-    alignSelf: 'center',
-    borderRadius: RADII.card,
-  },
+  container: { alignSelf: 'center', borderRadius: RADII.card },
   card: { flexShrink: 1, gap: SPACING.md, paddingVertical: SPACING.lg, paddingHorizontal: 0 },
   title: { paddingHorizontal: SPACING.lg },
   body: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
@@ -54,6 +48,13 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const { t } = useTranslation();
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // Absolute values: on iOS, Paper splits this style between two views, which breaks percentages.
+  const size = {
+    width: Math.min(windowSize.width - 2 * SPACING.sm, MAX_DIALOG_WIDTH),
+    maxHeight: windowSize.height - insets.top - insets.bottom - 2 * SPACING.sm,
+  };
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
@@ -62,8 +63,7 @@ export function Dialog({
         dismissable={onDismiss !== undefined}
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.closeDialog')}
-        style={styles.wrapper}
-        contentContainerStyle={styles.container}
+        contentContainerStyle={[styles.container, size]}
       >
         <Card variant="featured" role="dialog" aria-label={title} style={styles.card}>
           <Text variant="heading" role="heading" style={styles.title}>
