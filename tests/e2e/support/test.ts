@@ -1,0 +1,3 @@
+export { expect } from '@playwright/test';
+
+export { createPreviewPage, PREVIEW_NOW, test, watchForProblems } from '@/dev/browser/previewPage';
