@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+
+import { AmountRow } from '@/components/income/AmountRow';
+import { ChangeChip } from '@/components/income/ChangeChip';
+import { IncomeChart } from '@/components/income/IncomeChart';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Text } from '@/components/ui/Text';
+import { SPACING, TEXT_STYLES } from '@/constants/tokens';
+import { useFormats } from '@/contexts/LocaleContext';
+import { useToday } from '@/hooks/useClock';
+import { findPeakBucket, formatBucketDate } from '@/lib/income/buckets';
+import { getAverageMinor, getChangePercent, type IncomeReport } from '@/lib/income/incomeReport';
+import { formatDateRange } from '@/lib/income/periods';
+
+interface IncomeSummaryCardProps {
+  report: IncomeReport;
+  onShiftPeriod: (offset: -1 | 1) => void;
+}
+
+/** The number of characters that fit the card at the full figure size on a 360 dp screen. */
+const FULL_SIZE_FIGURE_LENGTH = 9;
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, paddingTop: 0 },
+  periodRow: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
+  countRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  details: { gap: SPACING.xs },
+});
+
+function getFigureStyle(text: string): TextStyle {
+  const scale = Math.min(1, FULL_SIZE_FIGURE_LENGTH / text.length);
+  return { fontSize: Math.floor(TEXT_STYLES.figure.fontSize * scale) };
+}
+
+export function IncomeSummaryCard({ report, onShiftPeriod }: IncomeSummaryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const today = useToday();
+  const { range, buckets, granularity, visitCount, previousTotalMinor } = report;
+  const totalText = formats.formatMoney(report.totalMinor);
+  const changePercent = getChangePercent(report);
+  const averageMinor = getAverageMinor(report);
+  // A single day has no chart.
+  const peak = buckets.length > 1 ? findPeakBucket(buckets) : null;
+
+  return (
+    <Card variant="featured" style={styles.card}>
+      <View>
+        <View style={styles.periodRow}>
+          <IconButton
+            icon="chevron-left"
+            accessibilityLabel={t('income.previousPeriod')}
+            onPress={() => onShiftPeriod(-1)}
+          />
+          <Text
+            variant="label"
+            color="textSecondary"
+            isCentered
+            aria-live="polite"
+            style={layoutStyles.fill}
+          >
+            {formatDateRange(range, today, formats)}
+          </Text>
+          <IconButton
+            icon="chevron-right"
+            accessibilityLabel={t('income.nextPeriod')}
+            onPress={() => onShiftPeriod(1)}
+          />
+        </View>
+        <Text
+          variant="figure"
+          role="heading"
+          aria-label={t('income.total', { amount: totalText })}
+          isTabular
+          maxFontSizeMultiplier={1}
+          style={getFigureStyle(totalText)}
+        >
+          {totalText}
+        </Text>
+        <View style={styles.countRow}>
+          <Text variant="secondary" color="textSecondary">
+            {t('income.completedCount', { count: visitCount })}
+          </Text>
+          {visitCount > 0 && changePercent !== null && <ChangeChip changePercent={changePercent} />}
+        </View>
+      </View>
+      {peak && <IncomeChart buckets={buckets} granularity={granularity} peak={peak} />}
+      <View style={styles.details}>
+        {peak && (
+          <AmountRow
+            label={`${t(`income.peak.${granularity}`)}: ${formatBucketDate(peak.date, granularity, formats)}`}
+            amountMinor={peak.totalMinor}
+          />
+        )}
+        {averageMinor !== null && (
+          <AmountRow label={t('income.average')} amountMinor={averageMinor} />
+        )}
+        <AmountRow label={t('income.previousPeriod')} amountMinor={previousTotalMinor} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,99 @@
+import type { Formats } from '@/lib/formats';
+import {
+  addLocalDays,
+  addLocalMonths,
+  countDaysBetween,
+  getMonthRange,
+  getWeekRange,
+  type DateRange,
+  type LocalDate,
+  type WeekdayIndex,
+} from '@/utils/localDate';
+
+export const PERIOD_KINDS = ['day', 'week', 'month', 'custom'] as const;
+export type PeriodKind = (typeof PERIOD_KINDS)[number];
+
+/** `offset` counts periods from the one that contains today, so a period follows the clock. */
+export type Period =
+  { kind: Exclude<PeriodKind, 'custom'>; offset: number } | { kind: 'custom'; range: DateRange };
+
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function getYearRange(year: number): DateRange {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+export function isSameRange(first: DateRange, second: DateRange): boolean {
+  return first.from === second.from && first.to === second.to;
+}
+
+/** The range between two dates in either order; it is never reversed. */
+export function createOrderedRange(first: LocalDate, second: LocalDate): DateRange {
+  return first <= second ? { from: first, to: second } : { from: second, to: first };
+}
+
+export function countDays({ from, to }: DateRange): number {
+  return countDaysBetween(from, to) + 1;
+}
+
+/** The number of calendar months that `range` overlaps. */
+export function countMonths({ from, to }: DateRange): number {
+  const getMonthIndex = (date: LocalDate): number => getYear(date) * 12 + Number(date.slice(5, 7));
+  return getMonthIndex(to) - getMonthIndex(from) + 1;
+}
+
+/** Moves `range` by `offset` times its length: in months if it covers whole months, else in days. */
+export function shiftRange(range: DateRange, offset: number): DateRange {
+  const { from, to } = range;
+  const coversWholeMonths = from === getMonthRange(from).from && to === getMonthRange(to).to;
+  if (coversWholeMonths) {
+    const monthCount = offset * countMonths(range);
+    return {
+      from: addLocalMonths(from, monthCount),
+      to: getMonthRange(addLocalMonths(to, monthCount)).to,
+    };
+  }
+  const dayCount = offset * countDays(range);
+  return { from: addLocalDays(from, dayCount), to: addLocalDays(to, dayCount) };
+}
+
+export function shiftPeriod(period: Period, offset: number): Period {
+  return period.kind === 'custom'
+    ? { ...period, range: shiftRange(period.range, offset) }
+    : { ...period, offset: period.offset + offset };
+}
+
+export function getPeriodRange(
+  period: Period,
+  today: LocalDate,
+  firstWeekday: WeekdayIndex,
+): DateRange {
+  switch (period.kind) {
+    case 'day':
+      return shiftRange({ from: today, to: today }, period.offset);
+    case 'week':
+      return shiftRange(getWeekRange(today, firstWeekday), period.offset);
+    case 'month':
+      return shiftRange(getMonthRange(today), period.offset);
+    case 'custom':
+      return period.range;
+  }
+}
+
+/** Names a whole year or month, and omits the year from dates in the year of `today`. */
+export function formatDateRange(
+  range: DateRange,
+  today: LocalDate,
+  { formatDate }: Formats,
+): string {
+  const { from, to } = range;
+  if (isSameRange(range, getYearRange(getYear(from)))) return String(getYear(from));
+  if (isSameRange(range, getMonthRange(from))) return formatDate(from, 'monthYear');
+
+  const isInCurrentYear = getYear(from) === getYear(today) && getYear(to) === getYear(today);
+  if (from === to) return formatDate(from, isInCurrentYear ? 'weekdayDayMonth' : 'medium');
+  const style = isInCurrentYear ? 'dayMonth' : 'medium';
+  return `${formatDate(from, style)} – ${formatDate(to, style)}`;
+}
