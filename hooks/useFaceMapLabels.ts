@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+
+import type { AmountUnit } from '@/constants/enums';
+import type { MarkInput } from '@/lib/faceMaps/markSchema';
+import { isFaceZone } from '@/lib/faceMaps/zones';
+
+interface FaceMapLabels {
+  formatZone: (zone: string) => string;
+  formatMarkCount: (count: number) => string;
+  formatAmount: (amountText: string, unit: AmountUnit) => string;
+  /** Such as "Toxin A · 4 U · Lot BX-2041"; empty for a mark without a dose. */
+  formatDose: (mark: MarkInput) => string;
+}
+
+export function useFaceMapLabels(): FaceMapLabels {
+  const { t } = useTranslation();
+
+  function formatAmount(amountText: string, unit: AmountUnit): string {
+    return t(`faceMaps.amountIn.${unit}`, { amount: amountText });
+  }
+
+  return {
+    // The column is free text, so a restored backup can hold a zone without a translation.
+    formatZone: (zone) => (isFaceZone(zone) ? t(`faceMaps.zone.${zone}`) : zone),
+    formatMarkCount: (count) =>
+      count === 0 ? t('faceMaps.noMarks') : t('faceMaps.markCount', { count }),
+    formatAmount,
+    formatDose: ({ product, amount, amountUnit, lotNumber }) =>
+      [
+        product,
+        amount && formatAmount(amount, amountUnit),
+        lotNumber && t('faceMaps.lot', { lotNumber }),
+      ]
+        .filter((part) => part !== '')
+        .join(' · '),
+  };
+}
