@@ -1,7 +1,71 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
+import { useSettings } from '@/contexts/SettingsContext';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useToday } from '@/hooks/useClock';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
+import { loadUpcomingBirthdays, type BirthdayClient } from '@/lib/clients/birthdays';
+import {
+  loadClientOverview,
+  loadHistoryPage,
+  type ClientOverview,
+  type HistoryVisit,
+} from '@/lib/clients/clientHistory';
+import { countClients, loadClientPage, type ListedClient } from '@/lib/clients/clientList';
 import { loadClient, type ClientWithAllergies } from '@/lib/clients/clients';
+import { loadDuePage, type DueClient } from '@/lib/clients/dueClients';
+import { findNamesWithContact, type ContactQuery } from '@/lib/clients/duplicateContacts';
+import { loadLotVisits, type LotVisit } from '@/lib/clients/lotSearch';
+import type { Page } from '@/lib/clients/paging';
+import type { ChangeTopic, Workspace } from '@/lib/workspace';
+
+/** The items of the pages loaded so far, in the shape that `QueryView` takes. */
+export interface PagedQuery<Item> {
+  data: Item[] | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+  loadNextPage: () => void;
+}
+
+interface PagedQueryOptions<Item> {
+  queryKey: QueryKey;
+  topics: readonly ChangeTopic[];
+  loadPage: (workspace: Workspace, offset: number) => Promise<Page<Item>>;
+  keepsPreviousData?: boolean;
+}
+
+function joinPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
+  return pages.flatMap(({ items }) => items);
+}
+
+function usePagedQuery<Item>({
+  queryKey,
+  topics,
+  loadPage,
+  keepsPreviousData = false,
+}: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const workspace = useWorkspace();
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => loadPage(workspace, pageParam),
+    meta: { topics },
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    select: joinPages,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+
+  function loadNextPage(): void {
+    // Cancelling a reload in progress would leave the earlier pages stale.
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+  return { data, isError, refetch, loadNextPage };
+}
 
 /** The data is null for a deleted client, and undefined while `clientId` is. */
 export function useClient(
@@ -12,5 +76,76 @@ export function useClient(
     topics: ['clients'],
     load: async (workspace) => (clientId === undefined ? null : loadClient(workspace, clientId)),
     isEnabled: clientId !== undefined,
+  });
+}
+
+export function useClientOverview(clientId: string): UseQueryResult<ClientOverview | null> {
+  return useWorkspaceQuery({
+    queryKey: ['clientOverview', clientId],
+    topics: ['clients', 'visits'],
+    load: (workspace) => loadClientOverview(workspace, clientId),
+  });
+}
+
+export function useClientHistory(clientId: string): PagedQuery<HistoryVisit> {
+  return usePagedQuery({
+    queryKey: ['clientHistory', clientId],
+    topics: ['visits', 'faceMaps'],
+    loadPage: (workspace, offset) => loadHistoryPage(workspace, clientId, offset),
+  });
+}
+
+export function useClientCount(): UseQueryResult<number> {
+  return useWorkspaceQuery({
+    queryKey: ['clientListCount'],
+    topics: ['clients'],
+    load: countClients,
+  });
+}
+
+export function useClientList(searchText: string): PagedQuery<ListedClient> {
+  const { language } = useSettings();
+  return usePagedQuery({
+    queryKey: ['clientList', language, searchText],
+    topics: ['clients'],
+    loadPage: (workspace, offset) => loadClientPage(workspace, { searchText, language }, offset),
+    keepsPreviousData: true,
+  });
+}
+
+export function useLotVisits(searchText: string): UseQueryResult<LotVisit[]> {
+  return useWorkspaceQuery({
+    queryKey: ['lotVisits', searchText],
+    topics: ['clients', 'visits', 'faceMaps'],
+    load: (workspace) => loadLotVisits(workspace, searchText),
+    keepsPreviousData: true,
+  });
+}
+
+export function useDueClients(): PagedQuery<DueClient> {
+  const today = useToday();
+  return usePagedQuery({
+    queryKey: ['dueClients', today],
+    topics: ['clients', 'visits', 'procedures'],
+    loadPage: (workspace, offset) => loadDuePage(workspace, today, offset),
+  });
+}
+
+export function useUpcomingBirthdays(): UseQueryResult<BirthdayClient[]> {
+  const today = useToday();
+  const { language } = useSettings();
+  return useWorkspaceQuery({
+    queryKey: ['upcomingBirthdays', today, language],
+    topics: ['clients'],
+    load: (workspace) => loadUpcomingBirthdays(workspace, { today, language }),
+  });
+}
+
+export function useNamesWithContact(contactQuery: ContactQuery): UseQueryResult<string[]> {
+  return useWorkspaceQuery({
+    queryKey: ['namesWithContact', contactQuery],
+    topics: ['clients'],
+    load: (workspace) => findNamesWithContact(workspace, contactQuery),
+    keepsPreviousData: true,
   });
 }

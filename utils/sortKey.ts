@@ -1,6 +1,6 @@
 import { buildSearchKey, buildUniquenessKey } from '@/utils/text';
 
-const SEPARATORS_AND_DIGITS = ' -0123456789';
+const SEPARATORS_AND_DIGITS = ' -,.()0123456789';
 const LATIN = 'abcdefghijklmnopqrstuvwxyz';
 const POLISH = 'aąbcćdeęfghijklłmnńoópqrsśtuvwxyzźż';
 const CYRILLIC = 'абвгґдеєжзиіїйклмнопрстуфхцчшщъыьэюя';

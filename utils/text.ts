@@ -43,3 +43,10 @@ export function buildSearchKey(text: string): string {
     .replace(/['\u0300-\u036F]/g, '')
     .replace(/[łßøđæœıґ]/g, (letter) => LETTER_FOLDS[letter] ?? letter);
 }
+
+/** The first letters of the first and the last word, in upper case. */
+export function getInitials(name: string): string {
+  const letters = name.split(' ').flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
+  const outerLetters = letters.filter((_, index) => index === 0 || index === letters.length - 1);
+  return outerLetters.join('').toUpperCase();
+}

@@ -1,4 +1,71 @@
-// SCAFFOLD
-export function ClientEditScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ModalScreenProps } from '@/app/navigation/routes';
+import { ClientForm } from '@/components/clients/ClientForm';
+import { DeletedClientState } from '@/components/clients/DeletedClientState';
+import { ModalScreen } from '@/components/ui/ModalScreen';
+import { QueryView } from '@/components/ui/QueryView';
+import { useClient } from '@/hooks/useClients';
+import { useWrite } from '@/hooks/useWrite';
+import { buildClientInput, buildNewClientInput } from '@/lib/clients/clientInput';
+import { createClient, updateClient } from '@/lib/clients/clients';
+
+type ScreenProps = ModalScreenProps<'ClientEdit'>;
+
+function NewClientForm({ navigation, route }: ScreenProps): ReactElement {
+  const { searchText = '', isForVisit } = route.params;
+  const writeClient = useWrite(createClient);
+
+  function returnToVisit(pickedClientId: string): void {
+    navigation.popTo('VisitEdit', { pickedClientId }, { merge: true });
+  }
+
+  function openClient(clientId: string): void {
+    // A whole state replaces whichever record was open in the section.
+    const routes = [{ name: 'Home' }, { name: 'ClientDetail', params: { clientId } }];
+    navigation.popTo('Sections', { screen: 'Clients', params: { state: { routes } } });
+  }
+
+  return (
+    <ClientForm
+      initialInput={buildNewClientInput(searchText)}
+      onSave={writeClient}
+      onSaved={isForVisit ? returnToVisit : openClient}
+    />
+  );
+}
+
+function ExistingClientForm({
+  clientId,
+  onClose,
+}: {
+  clientId: string;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const clientQuery = useClient(clientId);
+  const writeClient = useWrite(updateClient);
+
+  if (!clientQuery.data) {
+    return (
+      <ModalScreen title={t('clients.form.editTitle')} onClose={onClose}>
+        <QueryView query={clientQuery}>{() => <DeletedClientState />}</QueryView>
+      </ModalScreen>
+    );
+  }
+  return (
+    <ClientForm
+      clientId={clientId}
+      initialInput={buildClientInput(clientQuery.data)}
+      onSave={(values) => writeClient(clientId, values)}
+      onSaved={onClose}
+    />
+  );
+}
+
+export function ClientEditScreen({ navigation, route }: ScreenProps): ReactElement {
+  const { clientId } = route.params;
+  if (clientId === undefined) return <NewClientForm navigation={navigation} route={route} />;
+  return <ExistingClientForm clientId={clientId} onClose={() => navigation.goBack()} />;
 }

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClientRow } from '@/components/clients/ClientRow';
+import { ListHeading } from '@/components/clients/ListHeading';
+import { RecordList } from '@/components/clients/RecordList';
+import { useClientSelection } from '@/components/clients/useClientSelection';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { FAB_CLEARANCE } from '@/constants/tokens';
+import { useFormats } from '@/contexts/LocaleContext';
+import { useUpcomingBirthdays } from '@/hooks/useClients';
+import { useToday } from '@/hooks/useClock';
+
+export function BirthdayList(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormats();
+  const today = useToday();
+  const { selectedId, openClient } = useClientSelection();
+  const query = useUpcomingBirthdays();
+
+  return (
+    <QueryView query={query}>
+      {(clients) => (
+        <RecordList
+          data={clients}
+          keyExtractor={(client) => client.id}
+          renderItem={({ item, index }) => (
+            <>
+              {clients[index - 1]?.birthday !== item.birthday && (
+                <ListHeading
+                  icon="cake-variant"
+                  text={
+                    item.birthday === today
+                      ? t('common.today')
+                      : formatDate(item.birthday, 'weekdayDayMonth')
+                  }
+                />
+              )}
+              <ClientRow
+                client={item}
+                lines={[t('clients.birthdays.turns', { age: item.age }), item.phone ?? item.email]}
+                isSelected={item.id === selectedId}
+                onPress={openClient}
+              />
+            </>
+          )}
+          bottomPadding={FAB_CLEARANCE}
+          ListEmptyComponent={
+            <EmptyState
+              isInline
+              icon="cake-variant"
+              title={t('clients.birthdays.emptyTitle')}
+              text={t('clients.birthdays.emptyText')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

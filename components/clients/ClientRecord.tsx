@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AllergyPanel } from '@/components/clients/AllergyPanel';
+import { ClientDetails } from '@/components/clients/ClientDetails';
+import { HistoryRow } from '@/components/clients/HistoryRow';
+import { RecordList } from '@/components/clients/RecordList';
+import { useRecordDateFormatter } from '@/components/clients/useRecordDateFormatter';
+import { AddClientPhotoButton } from '@/components/photos/AddClientPhotoButton';
+import { ClientPhotoList } from '@/components/photos/ClientPhotoList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { QueryView } from '@/components/ui/QueryView';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { StatCard } from '@/components/ui/StatCard';
+import { SPACING } from '@/constants/tokens';
+import { useOpenDetail } from '@/contexts/DetailNavigationContext';
+import { useFormats } from '@/contexts/LocaleContext';
+import type { PagedQuery } from '@/hooks/useClients';
+import { useWriteGuard } from '@/hooks/useWrite';
+import type { ClientOverview, HistoryVisit } from '@/lib/clients/clientHistory';
+
+const TABS = ['history', 'photos', 'details'] as const;
+type Tab = (typeof TABS)[number];
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+});
+
+function VisitStats({ totals }: Pick<ClientOverview, 'totals'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatNumber } = useFormats();
+  const formatRecordDate = useRecordDateFormatter();
+  return (
+    <StatCard
+      stats={[
+        { label: t('clients.detail.visits'), value: formatNumber(totals.completedCount) },
+        { label: t('clients.detail.total'), value: formatMoney(totals.paidMinor) },
+        {
+          label: t('clients.detail.lastVisit'),
+          value: totals.lastVisitAt === null ? '–' : formatRecordDate(totals.lastVisitAt),
+        },
+      ]}
+    />
+  );
+}
+
+/** The scrolling part of Client detail: allergies, totals, actions and the three tabs. */
+export function ClientRecord({
+  client,
+  totals,
+  historyQuery,
+}: ClientOverview & { historyQuery: PagedQuery<HistoryVisit> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const openDetail = useOpenDetail();
+  const [tab, setTab] = useState<Tab>('history');
+
+  function openVisit(visitId: string): void {
+    openDetail({ name: 'VisitCard', params: { visitId } });
+  }
+
+  function openVisitForm(): void {
+    guardWrite(() => navigation.navigate('VisitEdit', { clientId: client.id }));
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <AllergyPanel allergies={client.allergies} contraindications={client.contraindications} />
+      <VisitStats totals={totals} />
+      <View style={styles.actions}>
+        <Button
+          icon="plus"
+          label={t('clients.detail.newVisit')}
+          onPress={openVisitForm}
+          style={layoutStyles.fill}
+        />
+        <AddClientPhotoButton clientId={client.id} />
+      </View>
+      <SegmentedControl
+        accessibilityLabel={t('clients.detail.title')}
+        options={TABS.map((value) => ({ value, label: t(`clients.detail.tab.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </View>
+  );
+  if (tab === 'photos') return <ClientPhotoList clientId={client.id} header={header} />;
+
+  const historyState = (
+    <QueryView query={historyQuery} isInline>
+      {(visits) =>
+        visits.length === 0 && (
+          <EmptyState
+            isInline
+            icon="calendar-blank"
+            title={t('clients.detail.noVisitsTitle')}
+            text={t('clients.detail.noVisitsText')}
+          />
+        )
+      }
+    </QueryView>
+  );
+
+  // History and Details share one list, so switching between them keeps the scroll position.
+  const isHistory = tab === 'history';
+  return (
+    <RecordList
+      data={isHistory ? historyQuery.data : []}
+      keyExtractor={(visit) => visit.id}
+      renderItem={({ item }) => <HistoryRow visit={item} onPress={openVisit} />}
+      onEndReached={isHistory ? historyQuery.loadNextPage : undefined}
+      ListHeaderComponent={header}
+      ListFooterComponent={isHistory ? historyState : <ClientDetails client={client} />}
+    />
+  );
+}

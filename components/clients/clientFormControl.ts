@@ -1,0 +1,5 @@
+import type { Control } from 'react-hook-form';
+
+import type { ClientInput, ClientValues } from '@/lib/clients/clientSchema';
+
+export type ClientFormControl = Control<ClientInput, unknown, ClientValues>;
