@@ -49,14 +49,14 @@ export const EMPTY_CLIENT_INPUT: ClientInput = {
   allergies: [],
 };
 
-function isPhone(text: string): boolean {
+export function isPhone(text: string): boolean {
   const digitCount = extractDigits(text).length;
   return (
     /^[\d +()-]+$/.test(text) && digitCount >= MIN_PHONE_DIGITS && digitCount <= MAX_PHONE_DIGITS
   );
 }
 
-function isEmail(text: string): boolean {
+export function isEmail(text: string): boolean {
   return text.length <= MAX_EMAIL_LENGTH && /^[^\s@,;<>]+@([\p{L}\d-]+\.)+\p{L}{2,}$/u.test(text);
 }
 
