@@ -1,2 +1,44 @@
-// SCAFFOLD
-export function usePhotoMaintenance(): void {}
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { getErrorMessageKey } from '@/lib/errors';
+import type { AddPhotosResult } from '@/lib/photos/addPhotos';
+import { preparePhotoDirectory, removeOrphanPhotoFiles } from '@/lib/photos/photoFiles';
+import { recoverInterruptedPick } from '@/lib/photos/pickPhotos';
+
+/** The sweep reads every photo row, so it waits until the first screen has loaded its data. */
+const SWEEP_DELAY_MS = 3000;
+
+/** Once per launch: prepares the photo directory, completes an interrupted pick, and sweeps. */
+export function usePhotoMaintenance(): void {
+  const workspace = useWorkspace();
+  const { t } = useTranslation();
+  const { showConfirmation, showMessage } = useFeedback();
+
+  const showRecovery = useEffectEvent((result: AddPhotosResult | null) => {
+    if (result === null) return;
+    const isComplete = result.savedCount > 0 && result.errors.length === 0;
+    showConfirmation({
+      title: t('photos.interrupted.title'),
+      text: t(isComplete ? 'photos.interrupted.recovered' : 'photos.interrupted.lost'),
+      confirmLabel: t('common.ok'),
+      cancelLabel: null,
+    });
+  });
+
+  const showError = useEffectEvent((error: unknown) => {
+    showMessage({ text: t(getErrorMessageKey(error, 'photos.maintenanceFailed')) });
+  });
+
+  useEffect(() => {
+    const { enqueuePhotoTask, services } = workspace;
+    enqueuePhotoTask(() => preparePhotoDirectory(services.fileSystem)).catch(showError);
+    recoverInterruptedPick(workspace).then(showRecovery, showError);
+    const timeoutId = setTimeout(() => {
+      enqueuePhotoTask(() => removeOrphanPhotoFiles(workspace)).catch(showError);
+    }, SWEEP_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [workspace]);
+}

@@ -1,4 +1,105 @@
-// SCAFFOLD
-export function PhotoCompareScreen(): null {
-  return null;
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ModalScreenProps } from '@/app/navigation/routes';
+import { ChooserScreen } from '@/components/photos/ChooserScreen';
+import {
+  Comparison,
+  COMPARISON_LAYOUTS,
+  type ComparisonLayout,
+} from '@/components/photos/Comparison';
+import { ComparisonCaption } from '@/components/photos/ComparisonCaption';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { PhotoGroupsGate } from '@/components/photos/PhotoGroupsGate';
+import { PhotoStage } from '@/components/photos/PhotoStage';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ModalScreen } from '@/components/ui/ModalScreen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SPACING } from '@/constants/tokens';
+import {
+  findPairByIds,
+  replacePhotoInPair,
+  suggestClientPair,
+  type PairSide,
+  type PhotoPair,
+} from '@/lib/photos/photoPairs';
+import type { PhotoGroup } from '@/lib/photos/photoQueries';
+
+const styles = StyleSheet.create({ captions: { flexDirection: 'row', gap: SPACING.sm } });
+
+export function PhotoCompareScreen({
+  navigation,
+  route: { params },
+}: ModalScreenProps<'PhotoCompare'>): ReactElement {
+  const { t } = useTranslation();
+  const [layout, setLayout] = useState<ComparisonLayout>('sideBySide');
+  const [changingSide, setChangingSide] = useState<PairSide | null>(null);
+  const closeScreen = (): void => navigation.goBack();
+
+  function renderChooser(groups: PhotoGroup[], pair: PhotoPair, side: PairSide): ReactElement {
+    return (
+      <ChooserScreen title={t('photos.compare.chooseTitle')} onClose={() => setChangingSide(null)}>
+        <PhotoGrid
+          groups={groups}
+          selectedPhotoId={pair[side].id}
+          onPressPhoto={(photo) => {
+            const [firstPhoto, secondPhoto] = replacePhotoInPair(pair, side, photo);
+            navigation.setParams({ firstPhotoId: firstPhoto.id, secondPhotoId: secondPhoto.id });
+            setChangingSide(null);
+          }}
+        />
+      </ChooserScreen>
+    );
+  }
+
+  function renderControls(pair: PhotoPair): ReactElement {
+    return (
+      <>
+        <View style={styles.captions}>
+          <ComparisonCaption photo={pair[0]} onPress={() => setChangingSide(0)} />
+          <ComparisonCaption photo={pair[1]} onPress={() => setChangingSide(1)} />
+        </View>
+        <SegmentedControl
+          accessibilityLabel={t('photos.compare.layout')}
+          options={COMPARISON_LAYOUTS.map((value) => ({
+            value,
+            label: t(`photos.compare.${value}`),
+          }))}
+          value={layout}
+          onChange={setLayout}
+        />
+      </>
+    );
+  }
+
+  function renderScreen(groups: PhotoGroup[]): ReactElement {
+    const pair =
+      findPairByIds(groups, params.firstPhotoId, params.secondPhotoId) ?? suggestClientPair(groups);
+    if (pair && changingSide !== null) return renderChooser(groups, pair, changingSide);
+    return (
+      <ModalScreen title={t('photos.compare.title')} onClose={closeScreen}>
+        {pair ? (
+          <PhotoStage controls={renderControls(pair)}>
+            {(size) => <Comparison pair={pair} layout={layout} availableSize={size} />}
+          </PhotoStage>
+        ) : (
+          <EmptyState
+            icon="compare"
+            title={t('photos.compare.tooFewTitle')}
+            text={t('photos.compare.tooFewText')}
+          >
+            <Button label={t('common.back')} onPress={closeScreen} />
+          </EmptyState>
+        )}
+      </ModalScreen>
+    );
+  }
+
+  return (
+    <PhotoGroupsGate clientId={params.clientId} onClose={closeScreen}>
+      {renderScreen}
+    </PhotoGroupsGate>
+  );
 }

@@ -13,11 +13,23 @@ function toPickResult(result: ImagePickerResult): PhotoPickResult {
   return { outcome: 'picked', uris: result.assets.map((asset) => asset.uri) };
 }
 
+/** On Android 7 to 9 the camera launch also asks for storage, and rejects when that is refused. */
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
+
 export const photoPicker: PhotoPicker = {
   async takePhoto() {
     const permission = await requestCameraPermissionsAsync();
     if (!permission.granted) return { outcome: 'denied' };
-    return toPickResult(await launchCameraAsync({ mediaTypes: 'images', quality: 1 }));
+    try {
+      return toPickResult(await launchCameraAsync({ mediaTypes: 'images', quality: 1 }));
+    } catch (error) {
+      if (isPermissionError(error)) return { outcome: 'denied' };
+      throw error;
+    }
   },
   async pickFromGallery(selectionLimit) {
     // The system picker needs no permission.
@@ -26,6 +38,7 @@ export const photoPicker: PhotoPicker = {
         mediaTypes: 'images',
         quality: 1,
         allowsMultipleSelection: true,
+        orderedSelection: true,
         selectionLimit,
       }),
     );
@@ -33,8 +46,9 @@ export const photoPicker: PhotoPicker = {
   async getInterruptedResult() {
     const result = await getPendingResultAsync();
     if (result === null) return null;
-    if ('code' in result)
-      throw new Error(`Interrupted pick failed: code=${result.code} ${result.message}`);
+    if ('code' in result) {
+      throw new Error(`Interrupted pick failed: code=${result.code}, message=${result.message}`);
+    }
     return toPickResult(result);
   },
 };
