@@ -6,7 +6,8 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/tokens';
 
 interface FieldProps {
-  label: string;
+  /** Omit it only when the control shows its own label. */
+  label?: string;
   errorText?: string;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
@@ -23,9 +24,11 @@ const styles = StyleSheet.create({
 export function Field({ label, errorText, style, ref, children }: FieldProps): ReactElement {
   return (
     <View ref={ref} collapsable={false} style={[styles.field, style]}>
-      <Text variant="label" color="textSecondary">
-        {label}
-      </Text>
+      {label !== undefined && (
+        <Text variant="label" color="textSecondary">
+          {label}
+        </Text>
+      )}
       {children}
       {errorText !== undefined && (
         <View role="alert" aria-live="polite" style={styles.error}>
