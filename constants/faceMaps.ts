@@ -9,6 +9,8 @@ export const CHART_COLORS = {
   hair: '#CFE4FF',
   lips: '#FFD9E2',
   contour: '#9DB4D6',
+  selection: '#0056CC',
+  selectionFill: '#FFFFFFB3',
 } as const;
 
 export const MARK_COLORS = [

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { AmountUnit } from '@/constants/enums';
+import { MARK_COLOR_NAMES, MARK_COLORS } from '@/constants/faceMaps';
 import type { MarkInput } from '@/lib/faceMaps/markSchema';
 import { isFaceZone } from '@/lib/faceMaps/zones';
 
 interface FaceMapLabels {
   formatZone: (zone: string) => string;
+  /** Empty for a colour outside `MARK_COLORS`. */
+  formatColor: (color: string) => string;
   formatMarkCount: (count: number) => string;
   formatAmount: (amountText: string, unit: AmountUnit) => string;
   /** Such as "Toxin A · 4 U · Lot BX-2041"; empty for a mark without a dose. */
@@ -19,7 +22,13 @@ export function useFaceMapLabels(): FaceMapLabels {
     return t(`faceMaps.amountIn.${unit}`, { amount: amountText });
   }
 
+  function formatColor(color: string): string {
+    const knownColor = MARK_COLORS.find((markColor) => markColor === color);
+    return knownColor ? t(`faceMaps.color.${MARK_COLOR_NAMES[knownColor]}`) : '';
+  }
+
   return {
+    formatColor,
     // The column is free text, so a restored backup can hold a zone without a translation.
     formatZone: (zone) => (isFaceZone(zone) ? t(`faceMaps.zone.${zone}`) : zone),
     formatMarkCount: (count) =>

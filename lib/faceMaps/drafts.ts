@@ -14,7 +14,7 @@ import type { MessageKey } from '@/lib/i18n';
 export type DraftMark = MarkInput & { id: number };
 
 export type MarkTextField = 'note' | 'product' | 'amount' | 'lotNumber';
-export type MarkErrors = Partial<Record<MarkTextField, MessageKey>>;
+type MarkErrors = Partial<Record<MarkTextField, MessageKey>>;
 
 export const EMPTY_MARK_DETAILS = {
   note: '',
@@ -56,21 +56,21 @@ export function createDrafts(
   };
 }
 
-export function hasDose({ product, amount, lotNumber }: MarkInput): boolean {
-  return product !== '' || amount !== '' || lotNumber !== '';
-}
-
 /** The message for each invalid field; empty for a valid mark. */
 export function getMarkErrors(mark: MarkInput): MarkErrors {
   const { issues = [] } = v.safeParse(markSchema, mark);
   return Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), issue.message]));
 }
 
+export function isMarkValid(mark: MarkInput): boolean {
+  return v.is(markSchema, mark);
+}
+
 export function findInvalidMark(
   drafts: FaceMaps<DraftMark>,
 ): { phase: FaceMapPhase; mark: DraftMark } | null {
   for (const phase of FACE_MAP_PHASES) {
-    const mark = drafts[phase].find((draft) => !v.is(markSchema, draft));
+    const mark = drafts[phase].find((draft) => !isMarkValid(draft));
     if (mark) return { phase, mark };
   }
   return null;

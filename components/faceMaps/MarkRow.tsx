@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MarkBadge } from '@/components/faceMaps/MarkBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { BORDER_WIDTHS, RADII, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useFaceMapLabels } from '@/hooks/useFaceMapLabels';
+import { isMarkValid, type DraftMark } from '@/lib/faceMaps/drafts';
+
+interface MarkRowProps {
+  mark: DraftMark;
+  number: number;
+  isSelected: boolean;
+  onPress: () => void;
+  onRemove: () => void;
+}
+
+const BADGE_DIAMETER = 28;
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACING.sm,
+    borderWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.outlineVariant,
+    borderRadius: RADII.card,
+  },
+  selectedRow: { borderColor: colors.outline, backgroundColor: colors.surfaceVariant },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 48,
+    paddingLeft: SPACING.md,
+    paddingVertical: SPACING.xs,
+  },
+}));
+
+export function MarkRow({
+  mark,
+  number,
+  isSelected,
+  onPress,
+  onRemove,
+}: MarkRowProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatZone, formatColor, formatDose } = useFaceMapLabels();
+  const zoneText = formatZone(mark.zone);
+  const doseText = formatDose(mark);
+  const errorText = isMarkValid(mark) ? '' : t('faceMaps.markInvalid');
+  const labelParts = [
+    t('faceMaps.markLabel', { number }),
+    zoneText,
+    formatColor(mark.color),
+    doseText,
+    mark.note,
+    errorText,
+  ];
+  return (
+    <View style={[styles.row, isSelected && styles.selectedRow]}>
+      <Touchable
+        aria-label={labelParts.filter((part) => part !== '').join(', ')}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <MarkBadge number={number} color={mark.color} diameter={BADGE_DIAMETER} />
+        <View style={layoutStyles.fill}>
+          <Text variant={isSelected ? 'bodyHeavy' : 'bodyStrong'}>{zoneText}</Text>
+          {doseText !== '' && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+              {doseText}
+            </Text>
+          )}
+          {mark.note !== '' && (
+            <Text variant="secondary" color="textSecondary" numberOfLines={3}>
+              {mark.note}
+            </Text>
+          )}
+          {errorText !== '' && (
+            <Text variant="secondaryStrong" color="error">
+              {errorText}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      <IconButton
+        icon="delete-outline"
+        color="textSecondary"
+        accessibilityLabel={t('faceMaps.removeMark', { number })}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
