@@ -21,10 +21,14 @@ export type DetailRoute =
   | { name: 'OverdueVisits'; params?: undefined };
 
 export type SectionName = 'Schedule' | 'Clients' | 'Procedures' | 'Income' | 'Settings';
-export type SectionTabParams = Record<
-  SectionName,
-  NavigatorScreenParams<SectionStackParams> | undefined
->;
+type SectionParams = NavigatorScreenParams<SectionStackParams>;
+type ScheduleParams = SectionParams & {
+  /** A visit to show in the list, on its day. */
+  revealedVisit?: { id: string; date: LocalDate };
+};
+export type SectionTabParams = {
+  [Name in SectionName]: (Name extends 'Schedule' ? ScheduleParams : SectionParams) | undefined;
+};
 
 /** The sections and, above them, every modal. */
 export type RootStackParams = {
