@@ -10,6 +10,7 @@ interface ListRowProps {
   icon: IconName;
   label: string;
   valueText?: string;
+  trailingIcon?: IconName;
 }
 
 const styles = StyleSheet.create({
@@ -31,7 +32,12 @@ const styles = StyleSheet.create({
 });
 
 /** A row of a settings card without its press handling, as the trigger of a `Menu`. */
-export function ListRow({ icon, label, valueText }: ListRowProps): ReactElement {
+export function ListRow({
+  icon,
+  label,
+  valueText,
+  trailingIcon = 'chevron-right',
+}: ListRowProps): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name={icon} />
@@ -43,7 +49,7 @@ export function ListRow({ icon, label, valueText }: ListRowProps): ReactElement 
           </Text>
         )}
       </View>
-      <Icon name="chevron-right" color="textSecondary" />
+      <Icon name={trailingIcon} color="textSecondary" />
     </View>
   );
 }
