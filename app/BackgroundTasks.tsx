@@ -1,5 +1,6 @@
 import { useAccessSync } from '@/hooks/useAccessSync';
 import { useBackupMaintenance } from '@/hooks/useBackupMaintenance';
+import { useCsvExportCleanup } from '@/hooks/useCsvExport';
 import { usePhotoMaintenance } from '@/hooks/usePhotoMaintenance';
 import { useReminderSync } from '@/hooks/useReminderSync';
 
@@ -9,5 +10,6 @@ export function BackgroundTasks(): null {
   useReminderSync();
   usePhotoMaintenance();
   useBackupMaintenance();
+  useCsvExportCleanup();
   return null;
 }

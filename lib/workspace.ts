@@ -1,3 +1,4 @@
+import { finishPendingRecovery } from '@/lib/backup/pendingRecovery';
 import { createDatabase, type Database } from '@/lib/database/database';
 import { migrateDatabase } from '@/lib/database/migrate';
 import { initializeFirstLaunch } from '@/lib/settings/firstLaunch';
@@ -32,6 +33,7 @@ export interface Workspace {
 
 /** Opens and migrates the database. On failure the file is closed and left unchanged. */
 export async function openWorkspace(services: Services): Promise<Workspace> {
+  await finishPendingRecovery(services);
   const connection = await services.databaseDriver.openMain();
   try {
     await connection.executeQuery('pragma secure_delete = on');

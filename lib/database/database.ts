@@ -8,10 +8,16 @@ import { createTaskQueue } from '@/utils/taskQueue';
 /** Builds and runs queries, either through the queue or inside a transaction. */
 export type Orm = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
+/** `executeQuery` runs raw SQL in the same transaction, for bulk copies that Drizzle would slow. */
+export type TransactionTask<Result> = (
+  transaction: Orm,
+  executeQuery: SqlConnection['executeQuery'],
+) => Promise<Result>;
+
 export interface Database {
   /** For reads. Awaiting it inside `runTransaction` or `runExclusive` deadlocks. */
   orm: Orm;
-  runTransaction: <Result>(task: (transaction: Orm) => Promise<Result>) => Promise<Result>;
+  runTransaction: <Result>(task: TransactionTask<Result>) => Promise<Result>;
   /** Gives `task` the connection while no other statement runs, outside any transaction. */
   runExclusive: <Result>(task: (connection: SqlConnection) => Promise<Result>) => Promise<Result>;
 }
@@ -47,13 +53,13 @@ export async function runInTransaction<Result>(
 /** Serialises every statement and each whole transaction on one connection. */
 export function createDatabase(connection: SqlConnection): Database {
   const enqueueTask = createTaskQueue();
-  const unqueuedOrm = createOrm((sql, parameters) => connection.executeQuery(sql, parameters));
+  const executeQuery: SqlConnection['executeQuery'] = (sql, parameters) =>
+    connection.executeQuery(sql, parameters);
+  const unqueuedOrm = createOrm(executeQuery);
   return {
-    orm: createOrm((sql, parameters) =>
-      enqueueTask(() => connection.executeQuery(sql, parameters)),
-    ),
+    orm: createOrm((sql, parameters) => enqueueTask(() => executeQuery(sql, parameters))),
     runTransaction: (task) =>
-      enqueueTask(() => runInTransaction(connection, () => task(unqueuedOrm))),
+      enqueueTask(() => runInTransaction(connection, () => task(unqueuedOrm, executeQuery))),
     runExclusive: (task) => enqueueTask(() => task(connection)),
   };
 }

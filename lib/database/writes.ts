@@ -1,7 +1,7 @@
 import { isNull } from 'drizzle-orm';
 
 import { AccessDeniedError, exceedsTrialLimit, loadAccess } from '@/lib/access/access';
-import type { Orm } from '@/lib/database/database';
+import type { TransactionTask } from '@/lib/database/database';
 import { clients, deviceState } from '@/lib/database/schema';
 import type { ChangeTopic, Workspace } from '@/lib/workspace';
 
@@ -19,9 +19,9 @@ interface WriteOptions {
 export async function writeRecords<Result>(
   workspace: Workspace,
   { topics, ignoresClientLimit = false }: WriteOptions,
-  task: (transaction: Orm) => Promise<Result>,
+  task: TransactionTask<Result>,
 ): Promise<Result> {
-  return writeUnrestricted(workspace, { topics }, async (transaction) => {
+  return writeUnrestricted(workspace, { topics }, async (transaction, executeQuery) => {
     const now = workspace.services.clock.getNow();
     const access = await loadAccess(transaction, now);
     if (access.mode === 'readOnly') throw new AccessDeniedError('readOnly');
@@ -32,10 +32,10 @@ export async function writeRecords<Result>(
       .set({ firstChangeSinceBackupAt: now.toISOString() })
       .where(isNull(deviceState.firstChangeSinceBackupAt));
 
-    if (access.mode === 'full' || ignoresClientLimit) return task(transaction);
+    if (access.mode === 'full' || ignoresClientLimit) return task(transaction, executeQuery);
 
     const previousClientCount = await transaction.$count(clients);
-    const result = await task(transaction);
+    const result = await task(transaction, executeQuery);
     const addedClientCount = (await transaction.$count(clients)) - previousClientCount;
     if (exceedsTrialLimit(previousClientCount, addedClientCount)) {
       throw new AccessDeniedError('clientLimit');
@@ -48,7 +48,7 @@ export async function writeRecords<Result>(
 export async function writeUnrestricted<Result>(
   workspace: Workspace,
   { topics }: Pick<WriteOptions, 'topics'>,
-  task: (transaction: Orm) => Promise<Result>,
+  task: TransactionTask<Result>,
 ): Promise<Result> {
   const result = await workspace.database.runTransaction(task);
   workspace.changes.emit(topics);
