@@ -12,7 +12,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SPACING } from '@/constants/tokens';
 import { useClientHistory, useClientOverview } from '@/hooks/useClients';
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ header: { paddingBottom: SPACING.xs } });
 
 export function ClientDetailScreen({ route }: SectionScreenProps<'ClientDetail'>): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { ClientFormControl } from '@/components/clients/clientFormControl';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import type { ClientFormControl } from '@/components/clients/clientFormControl';
 
 export function AllergyFields({ control }: { control: ClientFormControl }): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,6 @@ import { RecordList } from '@/components/clients/RecordList';
 import { useClientSelection } from '@/components/clients/useClientSelection';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
-import { FAB_CLEARANCE } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 import { useUpcomingBirthdays } from '@/hooks/useClients';
 import { useToday } from '@/hooks/useClock';
@@ -39,13 +38,12 @@ export function BirthdayList(): ReactElement {
               )}
               <ClientRow
                 client={item}
-                lines={[t('clients.birthdays.turns', { age: item.age }), item.phone ?? item.email]}
+                remark={t('clients.birthdays.turns', { age: item.age })}
                 isSelected={item.id === selectedId}
                 onPress={openClient}
               />
             </>
           )}
-          bottomPadding={FAB_CLEARANCE}
           ListEmptyComponent={
             <EmptyState
               isInline

@@ -9,7 +9,6 @@ import { DueClientList } from '@/components/clients/DueClientList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
-import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -30,7 +29,10 @@ interface ClientListPaneProps {
   onFilterChange: (filter: ClientFilter) => void;
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.md },
+  count: { marginRight: SPACING.sm },
+});
 
 export function ClientListPane({
   searchText,
@@ -87,6 +89,7 @@ export function ClientListPane({
             <View
               accessible
               role="group"
+              style={styles.count}
               aria-label={t('common.clientCount', { count: clientCount })}
             >
               <Text variant="label" color="textSecondary" isTabular>
@@ -94,8 +97,10 @@ export function ClientListPane({
               </Text>
             </View>
           )}
-          <IconButton
-            icon="file-import-outline"
+          <Button
+            variant="outlined"
+            size="compact"
+            label={t('clients.importShort')}
             accessibilityLabel={t('clients.import')}
             onPress={openImport}
           />
@@ -118,14 +123,16 @@ export function ClientListPane({
         )}
       </View>
       {activeFilter === 'all' && (
-        <ClientSearchList
-          searchText={searchText}
-          onAddClient={() => openClientForm({ searchText })}
-        />
+        <>
+          <ClientSearchList
+            searchText={searchText}
+            onAddClient={() => openClientForm({ searchText })}
+          />
+          <Fab accessibilityLabel={t('clients.add')} onPress={() => openClientForm({})} />
+        </>
       )}
       {activeFilter === 'due' && <DueClientList />}
       {activeFilter === 'birthdays' && <BirthdayList />}
-      <Fab accessibilityLabel={t('clients.add')} onPress={() => openClientForm({})} />
     </View>
   );
 }

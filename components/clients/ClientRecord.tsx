@@ -115,6 +115,7 @@ export function ClientRecord({
       keyExtractor={(visit) => visit.id}
       renderItem={({ item }) => <HistoryRow visit={item} onPress={openVisit} />}
       onEndReached={isHistory ? historyQuery.loadNextPage : undefined}
+      topPadding={SPACING.md}
       ListHeaderComponent={header}
       ListFooterComponent={isHistory ? historyState : <ClientDetails client={client} />}
     />

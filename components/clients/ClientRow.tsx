@@ -9,30 +9,27 @@ import {
 import { useRowStyles } from '@/components/clients/rowStyles';
 import { TouchableCard } from '@/components/ui/Card';
 
-interface ClientRowProps extends Pick<ClientSummaryProps, 'client'> {
-  /** Defaults to the phone, or else the e-mail. */
-  lines?: ClientSummaryProps['lines'];
+interface ClientRowProps extends ClientSummaryProps {
   isSelected?: boolean;
   onPress: (clientId: string) => void;
 }
 
 export function ClientRow({
   client,
-  lines,
+  remark,
   isSelected = false,
   onPress,
 }: ClientRowProps): ReactElement {
   const styles = useRowStyles();
   const { t } = useTranslation();
-  const summary = { client, lines: lines ?? [client.phone ?? client.email] };
   return (
     <TouchableCard
       variant={isSelected ? 'selected' : 'plain'}
-      aria-label={describeClient(summary, t)}
+      aria-label={describeClient({ client, remark }, t)}
       onPress={() => onPress(client.id)}
       style={[styles.row, styles.spaced]}
     >
-      <ClientSummary {...summary} />
+      <ClientSummary client={client} remark={remark} />
     </TouchableCard>
   );
 }

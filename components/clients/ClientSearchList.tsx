@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ClientRow } from '@/components/clients/ClientRow';
 import { ListHeading } from '@/components/clients/ListHeading';
+import { LotVisitRow } from '@/components/clients/LotVisitRow';
 import { RecordList } from '@/components/clients/RecordList';
 import { useClientSelection } from '@/components/clients/useClientSelection';
-import { useRecordDateFormatter } from '@/components/clients/useRecordDateFormatter';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
@@ -47,7 +47,6 @@ interface ClientSearchListProps {
 
 export function ClientSearchList({ searchText, onAddClient }: ClientSearchListProps): ReactElement {
   const { t } = useTranslation();
-  const formatRecordDate = useRecordDateFormatter();
   const { selectedId, openClient, openVisit } = useClientSelection();
   const clientQuery = useClientList(searchText);
   const lotQuery = useLotVisits(searchText);
@@ -64,21 +63,8 @@ export function ClientSearchList({ searchText, onAddClient }: ClientSearchListPr
         const countText = t('common.clientCount', { count: item.clientCount });
         return <ListHeading icon="barcode" text={`${title} · ${countText}`} />;
       }
-      case 'lotVisit': {
-        const { client, startAt, procedureName, product } = item.visit;
-        return (
-          <ClientRow
-            client={client}
-            lines={[
-              client.phone ?? client.email,
-              `${formatRecordDate(startAt)} · ${procedureName}`,
-              product,
-            ]}
-            isSelected={isSelected}
-            onPress={() => openVisit(item.id)}
-          />
-        );
-      }
+      case 'lotVisit':
+        return <LotVisitRow visit={item.visit} isSelected={isSelected} onPress={openVisit} />;
     }
   }
 

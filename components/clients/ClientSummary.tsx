@@ -11,8 +11,8 @@ import { getInitials } from '@/utils/text';
 
 export interface ClientSummaryProps {
   client: ListedClient;
-  /** Lines under the name. Null entries are omitted. */
-  lines: (string | null)[];
+  /** A line between the name and the phone. */
+  remark?: string;
 }
 
 function getBadgeLabel(client: ListedClient, t: TFunction): string | null {
@@ -21,14 +21,17 @@ function getBadgeLabel(client: ListedClient, t: TFunction): string | null {
 }
 
 /** The accessible name of a control that contains a `ClientSummary`. */
-export function describeClient({ client, lines }: ClientSummaryProps, t: TFunction): string {
-  return [client.fullName, ...lines, getBadgeLabel(client, t)].filter(Boolean).join(', ');
+export function describeClient({ client, remark }: ClientSummaryProps, t: TFunction): string {
+  return [client.fullName, remark, client.phone ?? client.email, getBadgeLabel(client, t)]
+    .filter(Boolean)
+    .join(', ');
 }
 
-/** The initials, name, lines and allergy badge of a row. */
-export function ClientSummary({ client, lines }: ClientSummaryProps): ReactElement {
+/** The initials, the name, the phone or else the e-mail, and the allergy badge of a row. */
+export function ClientSummary({ client, remark }: ClientSummaryProps): ReactElement {
   const styles = useRowStyles();
   const { t } = useTranslation();
+  const contact = client.phone ?? client.email;
   const badgeLabel = getBadgeLabel(client, t);
   return (
     <>
@@ -40,11 +43,16 @@ export function ClientSummary({ client, lines }: ClientSummaryProps): ReactEleme
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="bodyStrong">{client.fullName}</Text>
-          {lines.filter(Boolean).map((line, index) => (
-            <Text key={index} variant="secondary" color="textSecondary">
-              {line}
+          {remark !== undefined && (
+            <Text variant="secondaryStrong" color="primary">
+              {remark}
             </Text>
-          ))}
+          )}
+          {contact !== null && (
+            <Text variant="secondary" color="textSecondary">
+              {contact}
+            </Text>
+          )}
         </View>
         {badgeLabel !== null && <Chip label={badgeLabel} tone="error" icon="alert" />}
       </View>

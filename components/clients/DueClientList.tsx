@@ -7,7 +7,6 @@ import { RecordList } from '@/components/clients/RecordList';
 import { useClientSelection } from '@/components/clients/useClientSelection';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
-import { FAB_CLEARANCE } from '@/constants/tokens';
 import { useDueClients } from '@/hooks/useClients';
 import { useToday } from '@/hooks/useClock';
 import { useWriteGuard } from '@/hooks/useWrite';
@@ -41,7 +40,6 @@ export function DueClientList(): ReactElement {
             />
           )}
           onEndReached={query.loadNextPage}
-          bottomPadding={FAB_CLEARANCE}
           ListEmptyComponent={
             <EmptyState
               isInline

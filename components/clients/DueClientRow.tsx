@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ClientSummary, describeClient } from '@/components/clients/ClientSummary';
 import { useRowStyles } from '@/components/clients/rowStyles';
@@ -11,7 +11,6 @@ import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/tokens';
 import { useToday } from '@/hooks/useClock';
 import type { DueClient } from '@/lib/clients/dueClients';
 
@@ -22,29 +21,26 @@ interface DueClientRowProps {
   onBook: (client: DueClient) => void;
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
-
 export function DueClientRow({
   client,
   isSelected,
   onPress,
   onBook,
 }: DueClientRowProps): ReactElement {
-  const rowStyles = useRowStyles();
+  const styles = useRowStyles();
   const { t } = useTranslation();
   const formatRecordDate = useRecordDateFormatter();
   const today = useToday();
-  const summary = { client, lines: [client.phone ?? client.email] };
   return (
-    <Card variant={isSelected ? 'selected' : 'plain'} style={[styles.card, rowStyles.spaced]}>
+    <Card variant={isSelected ? 'selected' : 'plain'} style={[styles.sections, styles.spaced]}>
       <Touchable
-        aria-label={describeClient(summary, t)}
+        aria-label={describeClient({ client }, t)}
         onPress={() => onPress(client.id)}
-        style={rowStyles.row}
+        style={styles.row}
       >
-        <ClientSummary {...summary} />
+        <ClientSummary client={client} />
       </Touchable>
-      <View style={layoutStyles.row}>
+      <View style={[layoutStyles.row, styles.footer]}>
         <View accessible style={layoutStyles.fill}>
           <Text variant="secondaryStrong">{client.procedure.name}</Text>
           <View style={layoutStyles.row}>

@@ -6,12 +6,14 @@ import { SPACING } from '@/constants/tokens';
 interface RecordListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
+  topPadding?: number;
   bottomPadding?: number;
 }
 
 /** A virtualised list with the screen's side padding, for use under a search box or a header. */
 export function RecordList<Item>({
   scrollResetKey,
+  topPadding = 0,
   bottomPadding = SPACING.lg,
   ...listProps
 }: RecordListProps<Item>): ReactElement {
@@ -28,7 +30,11 @@ export function RecordList<Item>({
       // The default would keep a row that is added at the top out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}
-      contentContainerStyle={{ paddingHorizontal: SPACING.lg, paddingBottom: bottomPadding }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACING.lg,
+        paddingTop: topPadding,
+        paddingBottom: bottomPadding,
+      }}
       {...listProps}
     />
   );

@@ -1,4 +1,4 @@
-import { RADII, SPACING } from '@/constants/tokens';
+import { BORDER_WIDTHS, RADII, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 
 const TILE_SIZE = 44;
@@ -26,4 +26,11 @@ export const useRowStyles = createThemedStyles((colors) => ({
     rowGap: SPACING.xs,
   },
   texts: { flexShrink: 1 },
+  /** A row with a `footer` about one of the client's visits. */
+  sections: { gap: SPACING.sm },
+  footer: {
+    paddingTop: SPACING.sm,
+    borderTopWidth: BORDER_WIDTHS.regular,
+    borderTopColor: colors.surfaceVariant,
+  },
 }));

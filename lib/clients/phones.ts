@@ -1,4 +1,4 @@
-import { and, like, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, like, notLike, or, sql, type SQL } from 'drizzle-orm';
 
 import { clients } from '@/lib/database/schema';
 import { cleanPhone, extractDigits } from '@/utils/text';
@@ -32,29 +32,35 @@ export function isSamePhone(firstPhone: string, secondPhone: string): boolean {
   );
 }
 
+/** Stored numbers that start like `phoneText` in another notation. */
+function listNotationConditions(phoneText: string): (SQL | undefined)[] {
+  const typedDigits = extractSignificantDigits(phoneText);
+  const storedDigits = sql`ltrim(${clients.phoneDigits}, '0')`;
+  if (isInternational(phoneText)) {
+    const nationalConditions = COUNTRY_CODE_LENGTHS.filter((length) => length < typedDigits.length)
+      .map((length) => like(storedDigits, `${typedDigits.slice(length)}%`))
+      .map((condition) => and(condition, notLike(clients.phone, '+%')));
+    return [like(storedDigits, `${typedDigits}%`), ...nationalConditions];
+  }
+  if (!extractDigits(phoneText).startsWith('0')) return [];
+  return COUNTRY_CODE_LENGTHS.map((length) =>
+    like(storedDigits, `${'_'.repeat(length)}${typedDigits}%`),
+  );
+}
+
+function buildContainsCondition(digits: string): SQL {
+  return sql`instr(${clients.phoneDigits}, ${digits}) > 0`;
+}
+
 /**
  * Matches a stored phone that contains the typed digits, or that starts with the same number in
  * the other notation: `0171 0` finds `+49 171 0…`, and `+49 171 0` finds `0171 0…`.
  */
 export function buildPhoneCondition(phoneText: string): SQL | undefined {
-  const digits = extractDigits(phoneText);
-  const typedDigits = extractSignificantDigits(phoneText);
-  const storedDigits = sql`ltrim(${clients.phoneDigits}, '0')`;
-  const isStoredNational = not(like(clients.phone, '+%'));
-  const conditions: (SQL | undefined)[] = [sql`instr(${clients.phoneDigits}, ${digits}) > 0`];
-
-  if (isInternational(phoneText)) {
-    conditions.push(typedDigits === '' ? undefined : like(storedDigits, `${typedDigits}%`));
-    for (const codeLength of COUNTRY_CODE_LENGTHS.filter((length) => length < typedDigits.length)) {
-      conditions.push(
-        and(like(storedDigits, `${typedDigits.slice(codeLength)}%`), isStoredNational),
-      );
-    }
-  }
-  if (digits.startsWith('0') && typedDigits !== '') {
-    for (const codeLength of COUNTRY_CODE_LENGTHS) {
-      conditions.push(like(storedDigits, `${'_'.repeat(codeLength)}${typedDigits}%`));
-    }
-  }
-  return or(...conditions);
+  // Every notation contains these digits. Testing them first spares most rows the slower patterns.
+  const commonDigits = extractSignificantDigits(phoneText).slice(MAX_COUNTRY_CODE_LENGTH);
+  return and(
+    buildContainsCondition(commonDigits),
+    or(buildContainsCondition(extractDigits(phoneText)), ...listNotationConditions(phoneText)),
+  );
 }
