@@ -9,6 +9,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
