@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { PlanId } from '@/constants/enums';
-import { SPACING } from '@/constants/tokens';
+import { BORDER_WIDTHS, SPACING } from '@/constants/tokens';
 import type { Plan } from '@/platform/billing';
 
 interface PlanOptionsProps {
@@ -19,6 +19,11 @@ interface PlanOptionsProps {
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 58 },
+  // The padding gives way to the heavier border, so that the text stays in place.
+  selectedOption: {
+    borderWidth: BORDER_WIDTHS.heavy,
+    padding: SPACING.md - (BORDER_WIDTHS.heavy - BORDER_WIDTHS.regular),
+  },
   texts: {
     flex: 1,
     flexDirection: 'row',
@@ -51,7 +56,7 @@ export function PlanOptions({
             variant={isSelected ? 'selected' : 'plain'}
             disabled={isDisabled}
             onPress={() => onSelect(id)}
-            style={styles.option}
+            style={[styles.option, isSelected && styles.selectedOption]}
           >
             <Icon
               name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -47,7 +47,7 @@ export const access = defineTranslations({
       saveFailed: 'Your subscription could not be saved here. Free some space, then restore it.',
     },
     subscribedTitle: 'You are subscribed',
-    subscribedText: 'Thank you. Everything in Glowfile is open to you.',
+    subscribedText: 'Thank you. Everything is unlocked.',
     continue: 'Continue',
   },
   uk: {

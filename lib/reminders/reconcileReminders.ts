@@ -1,9 +1,9 @@
-import { eq, inArray, isNotNull } from 'drizzle-orm';
+import { inArray, isNotNull, sql } from 'drizzle-orm';
 
 import { visits } from '@/lib/database/schema';
 import { writeUnrestricted } from '@/lib/database/writes';
 import { deriveReminders } from '@/lib/reminders/deriveReminders';
-import { parseVisitId } from '@/lib/reminders/reminderIdentifier';
+import { IDENTIFIER_PREFIX, parseVisitId } from '@/lib/reminders/reminderIdentifier';
 import { configureReminderChannel } from '@/lib/reminders/reminderPermission';
 import type { Workspace } from '@/lib/workspace';
 import type { NotificationRequest } from '@/platform/notifications';
@@ -40,27 +40,29 @@ async function storeNotificationIds(
   workspace: Workspace,
   pendingRequests: NotificationRequest[],
 ): Promise<void> {
+  const rows = await workspace.database.orm
+    .select({ notificationId: visits.notificationId })
+    .from(visits)
+    .where(isNotNull(visits.notificationId));
+  const storedIds = rows.flatMap(({ notificationId }) => notificationId ?? []);
   const pendingIds = pendingRequests.map(({ identifier }) => identifier);
+  const staleIds = storedIds.filter((id) => !pendingIds.includes(id));
+  const newIds = pendingIds.filter((id) => !storedIds.includes(id));
+  if (staleIds.length === 0 && newIds.length === 0) return;
+
   // No screen shows the column, so no query reloads and no further reconciliation starts.
   await writeUnrestricted(workspace, { topics: [] }, async (transaction) => {
-    const rows = await transaction
-      .select({ notificationId: visits.notificationId })
-      .from(visits)
-      .where(isNotNull(visits.notificationId));
-    const storedIds = rows.flatMap(({ notificationId }) => notificationId ?? []);
-
-    const staleIds = storedIds.filter((id) => !pendingIds.includes(id));
     if (staleIds.length > 0) {
       await transaction
         .update(visits)
         .set({ notificationId: null })
         .where(inArray(visits.notificationId, staleIds));
     }
-    for (const notificationId of pendingIds.filter((id) => !storedIds.includes(id))) {
+    if (newIds.length > 0) {
       await transaction
         .update(visits)
-        .set({ notificationId })
-        .where(eq(visits.id, parseVisitId(notificationId)));
+        .set({ notificationId: sql`${IDENTIFIER_PREFIX} || ${visits.id}` })
+        .where(inArray(visits.id, newIds.map(parseVisitId)));
     }
   });
 }

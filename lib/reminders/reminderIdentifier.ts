@@ -1,4 +1,4 @@
-const IDENTIFIER_PREFIX = 'visit-';
+export const IDENTIFIER_PREFIX = 'visit-';
 
 export function buildReminderIdentifier(visitId: string): string {
   return IDENTIFIER_PREFIX + visitId;
