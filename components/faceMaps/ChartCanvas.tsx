@@ -7,7 +7,7 @@ import { SelectedMark, StaticMark } from '@/components/faceMaps/ChartMarks';
 import { ZoomLayer } from '@/components/faceMaps/ZoomLayer';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { RADII, SPACING } from '@/constants/tokens';
+import { BORDER_WIDTHS, RADII, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useFaceMapGestures, type ChartHandlers } from '@/hooks/useFaceMapGestures';
 import { useFaceMapLabels } from '@/hooks/useFaceMapLabels';
@@ -50,7 +50,15 @@ const useStyles = createThemedStyles((colors) => ({
   leftEdgeLabel: { left: 0, borderBottomRightRadius: RADII.card },
   rightEdgeLabel: { right: 0, borderBottomLeftRadius: RADII.card },
   rightAligned: { textAlign: 'right' },
-  zoomButtons: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, gap: SPACING.xs },
+  zoomButtons: {
+    position: 'absolute',
+    right: SPACING.sm,
+    bottom: SPACING.sm,
+    backgroundColor: colors.surface,
+    borderWidth: BORDER_WIDTHS.regular,
+    borderColor: colors.outline,
+    borderRadius: RADII.control,
+  },
 }));
 
 function MeasuredChart({
@@ -116,14 +124,12 @@ function MeasuredChart({
         <View style={styles.zoomButtons}>
           <IconButton
             icon="magnify-plus-outline"
-            isOutlined
             accessibilityLabel={t('faceMaps.zoomIn')}
             isDisabled={viewport.scale >= MAX_SCALE}
             onPress={() => zoomChart(ZOOM_STEP)}
           />
           <IconButton
             icon="magnify-minus-outline"
-            isOutlined
             accessibilityLabel={t('faceMaps.zoomOut')}
             isDisabled={viewport.scale <= getFitScale(canvas)}
             onPress={() => zoomChart(1 / ZOOM_STEP)}

@@ -17,7 +17,7 @@ const MARK_DIAMETER = 24;
 const RING_DIAMETER = 38;
 
 const styles = StyleSheet.create({
-  mark: { position: 'absolute' },
+  mark: { position: 'absolute', width: MARK_DIAMETER },
   ring: {
     position: 'absolute',
     left: -RING_DIAMETER / 2,

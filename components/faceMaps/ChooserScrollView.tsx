@@ -1,10 +1,14 @@
-import { createContext, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
 
-/** A field reports its view on focus, and null on blur. */
-export const FocusedFieldContext = createContext<((field: View | null) => void) | null>(null);
+type FieldRef = RefObject<View | null>;
+
+/** A field reports its ref on focus, and null on blur. */
+export const FocusedFieldContext = createContext<((fieldRef: FieldRef | null) => void) | null>(
+  null,
+);
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
@@ -18,16 +22,18 @@ const styles = StyleSheet.create({
 export function ChooserScrollView({ children }: { children: ReactNode }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<View>(null);
+  const focusedFieldRef = useRef<FieldRef>(null);
 
-  function setFocusedField(field: View | null): void {
-    focusedFieldRef.current = field;
+  function setFocusedField(fieldRef: FieldRef | null): void {
+    focusedFieldRef.current = fieldRef;
   }
 
   function revealFocusedField({ nativeEvent }: LayoutChangeEvent): void {
     const visibleHeight = nativeEvent.layout.height;
-    if (!contentRef.current) return;
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+    // Null for a field that was folded away while it had focus.
+    const field = focusedFieldRef.current?.current;
+    if (!field || !contentRef.current) return;
+    field.measureLayout(contentRef.current, (_x, y, _width, height) => {
       scrollViewRef.current?.scrollTo({ y: Math.max(0, y + height + SPACING.md - visibleHeight) });
     });
   }

@@ -43,6 +43,7 @@ export function EmptyMapActions({
       {source && (
         <Button
           variant="outlined"
+          size="compact"
           icon="content-copy"
           label={source.label}
           onPress={() => applyEdit({ type: 'copy', marks: source.marks })}

@@ -48,6 +48,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: BORDER_WIDTHS.heavy,
     borderTopColor: colors.outline,
   },
+  panelToolbar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  saveButton: { paddingHorizontal: SPACING.lg },
   sidePanel: { width: 380, borderLeftWidth: BORDER_WIDTHS.heavy, borderLeftColor: colors.outline },
 }));
 
@@ -93,12 +95,14 @@ export function FaceMapEditor({ visitId, initialPhase, data }: FaceMapEditorProp
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 
   const isKeyboardVisible = keyboardHeight > 0;
+  // The keyboard is still closing for a moment after the chooser has gone.
+  const isTyping = isKeyboardVisible && editor.selectedMark !== undefined;
   const isLandscape = width > height;
   const isTablet = Math.min(width, height) >= TABLET_MIN_SIDE;
   const panelHeight = isTablet ? TABLET_PANEL_HEIGHT : PHONE_PANEL_HEIGHT;
   const panelStyle = isLandscape
     ? styles.sidePanel
-    : [styles.bottomPanel, !isKeyboardVisible && { minHeight: panelHeight }];
+    : [styles.bottomPanel, !isTyping && { minHeight: panelHeight }];
 
   function handleEmptyPointTap(point: ChartPoint): void {
     // A tap outside an input is how people close a keyboard, and must not leave a stray mark.
@@ -106,10 +110,14 @@ export function FaceMapEditor({ visitId, initialPhase, data }: FaceMapEditorProp
     else editor.applyEdit({ type: 'add', point });
   }
 
+  // A phone is short of height in landscape and above a keyboard, and the chart needs it most.
+  const isToolbarInPanel = isLandscape && !isTablet;
+  const toolbar = (isTablet || !isKeyboardVisible) && <EditorToolbar editor={editor} />;
   const saveButton = (editor.hasChanges || !editor.isReadOnly) && (
     <Button
       label={t('common.save')}
       size="compact"
+      style={styles.saveButton}
       isBusy={editor.isSaving}
       onPress={() => void editor.saveMaps()}
     />
@@ -129,7 +137,7 @@ export function FaceMapEditor({ visitId, initialPhase, data }: FaceMapEditorProp
         ]}
       >
         <View style={styles.chartPane}>
-          {(isTablet || !isKeyboardVisible) && <EditorToolbar editor={editor} />}
+          {!isToolbarInPanel && toolbar}
           <ChartCanvas
             marks={editor.marks}
             selectedMark={editor.selectedMark}
@@ -140,6 +148,7 @@ export function FaceMapEditor({ visitId, initialPhase, data }: FaceMapEditorProp
           />
         </View>
         <View style={panelStyle}>
+          {isToolbarInPanel && toolbar && <View style={styles.panelToolbar}>{toolbar}</View>}
           <MarkPanel
             editor={editor}
             previousMap={data.previousMap}

@@ -56,7 +56,7 @@ export function MarkField({
         onChangeText={(text) => onEdit({ type: 'setText', markId: mark.id, field, text })}
         onFocus={() => {
           setIsFocused(true);
-          setFocusedField(viewRef.current);
+          setFocusedField(viewRef);
         }}
         onBlur={() => {
           setIsFocused(false);

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import type { FaceMapEditorModel } from '@/hooks/useFaceMapEditor';
 import { useFaceMapLabels } from '@/hooks/useFaceMapLabels';
+import type { DraftMark } from '@/lib/faceMaps/drafts';
 import type { PreviousFaceMap } from '@/lib/faceMaps/faceMaps';
 import { FACE_ZONES, findFreeAnchor } from '@/lib/faceMaps/zones';
 
@@ -43,6 +44,18 @@ export function MarkList({
   const { t } = useTranslation();
   const { formatZone, formatMarkCount } = useFaceMapLabels();
   const { marks, selectedMark, applyEdit, selectMark } = editor;
+  const listRef = useRef<FlashListRef<DraftMark>>(null);
+  const selectedIndex = selectedMark ? marks.indexOf(selectedMark) : null;
+
+  useEffect(() => {
+    if (selectedIndex === null) return;
+    void listRef.current?.scrollToIndex({
+      index: selectedIndex,
+      viewPosition: 0.5,
+      animated: true,
+    });
+  }, [selectedIndex]);
+
   return (
     <View style={styles.container}>
       {/* Absolute, so that the list takes only the space that the chooser and keyboard leave. */}
@@ -72,9 +85,12 @@ export function MarkList({
           </ScrollView>
         ) : (
           <FlashList
+            ref={listRef}
             data={marks}
             extraData={selectedMark}
             keyExtractor={(mark) => String(mark.id)}
+            // Switching the phase replaces every row, so there is no position to maintain.
+            maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             renderItem={({ item: mark, index }) => (

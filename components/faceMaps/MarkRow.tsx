@@ -59,10 +59,10 @@ export function MarkRow({
   const labelParts = [
     t('faceMaps.markLabel', { number }),
     zoneText,
-    formatColor(mark.color),
     doseText,
     mark.note,
     errorText,
+    formatColor(mark.color),
   ];
   return (
     <View style={[styles.row, isSelected && styles.selectedRow]}>

@@ -38,7 +38,7 @@ export const faceMaps = defineTranslations({
     lotNumber: 'Lot number',
     lot: 'Lot {{lotNumber}}',
     applySuggestion: 'Use {{text}}',
-    amountInvalid: 'Enter 0.001 to 999, like 4 or 0.5.',
+    amountInvalid: 'Enter 0.001 to 999, such as 0.5.',
     productsUsed: 'Products used',
     unnamedProduct: 'No product name',
     unitName: {
@@ -109,7 +109,7 @@ export const faceMaps = defineTranslations({
     markInvalid: 'Перевірте дані цієї точки.',
     zoneLabel: 'Зона: {{zone}}',
     colorLabel: 'Колір',
-    note: 'Нотатка',
+    note: 'Примітка',
     dose: 'Препарат і кількість',
     product: 'Препарат',
     amount: 'Кількість',
@@ -117,7 +117,7 @@ export const faceMaps = defineTranslations({
     lotNumber: 'Номер серії',
     lot: 'Серія {{lotNumber}}',
     applySuggestion: 'Вибрати: {{text}}',
-    amountInvalid: 'Введіть від 0,001 до 999, як-от 4 або 0,5.',
+    amountInvalid: 'Від 0,001 до 999, як-от 0,5.',
     productsUsed: 'Використані препарати',
     unnamedProduct: 'Без назви',
     unitName: {
@@ -195,7 +195,7 @@ export const faceMaps = defineTranslations({
     lotNumber: 'Numer serii',
     lot: 'Seria {{lotNumber}}',
     applySuggestion: 'Użyj: {{text}}',
-    amountInvalid: 'Wpisz od 0,001 do 999, np. 4 lub 0,5.',
+    amountInvalid: 'Wpisz od 0,001 do 999, np. 0,5.',
     productsUsed: 'Użyte preparaty',
     unnamedProduct: 'Bez nazwy',
     unitName: {
@@ -216,7 +216,7 @@ export const faceMaps = defineTranslations({
     },
     zone: {
       forehead: 'Czoło',
-      glabella: 'Gładzizna',
+      glabella: 'Między brwiami',
       'temple-right': 'Prawa skroń',
       'temple-left': 'Lewa skroń',
       'periorbital-right': 'Okolica prawego oka',
@@ -235,7 +235,7 @@ export const faceMaps = defineTranslations({
     },
   },
   de: {
-    title: 'Gesichtskarte',
+    title: 'Gesicht',
     phaseSwitch: 'Karte',
     tileLabel: 'Gesichtskarte, {{phase}}: {{marks}}',
     markCount_one: '{{count}} Punkt',
@@ -272,7 +272,7 @@ export const faceMaps = defineTranslations({
     lotNumber: 'Charge',
     lot: 'Charge {{lotNumber}}',
     applySuggestion: '{{text}} übernehmen',
-    amountInvalid: 'Geben Sie 0,001 bis 999 ein, z. B. 4 oder 0,5.',
+    amountInvalid: '0,001 bis 999 eingeben, z. B. 0,5.',
     productsUsed: 'Verwendete Präparate',
     unnamedProduct: 'Ohne Namen',
     unitName: {

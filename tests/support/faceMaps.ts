@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { flushUpdates, press } from '@/tests/support/app';
+
+/** Half the chart's size, so that the fitted chart covers the canvas exactly. */
+const CANVAS = { width: 300, height: 400 };
+
+function toCanvasPosition({ x, y }) {
+  return { x: x * CANVAS.width, y: y * CANVAS.height };
+}
+
+/** Jest has no layout pass, so the canvas gets its size here. */
+export async function resizeChart(size = {}) {
+  fireEvent(await screen.findByTestId('face-chart'), 'layout', {
+    nativeEvent: { layout: { ...CANVAS, ...size } },
+  });
+  await flushUpdates();
+}
+
+/** Opens the editor from the Visit card. `phaseName` is "Before" or "After". */
+export async function openFaceMap(phaseName) {
+  await press(new RegExp(`^Face map, ${phaseName}`));
+  await resizeChart();
+}
+
+async function fireChartGesture(testId, events) {
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+  await flushUpdates();
+}
+
+/** `point` is in fractions of the canvas, which are chart coordinates until the chart is zoomed. */
+export function tapChart(point) {
+  const position = toCanvasPosition(point);
+  return fireChartGesture(
+    'face-chart-tap',
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...position })),
+  );
+}
+
+export function dragOnChart(startPoint, endPoint, endState = State.END) {
+  const start = toCanvasPosition(startPoint);
+  const end = toCanvasPosition(endPoint);
+  const moved = { ...end, translationX: end.x - start.x, translationY: end.y - start.y };
+  return fireChartGesture('face-chart-pan', [
+    { state: State.BEGAN, ...start },
+    { state: State.ACTIVE, ...start, translationX: 0, translationY: 0 },
+    { state: State.ACTIVE, ...moved },
+    { state: endState, ...moved },
+  ]);
+}
+
+export function pinchChart(focusPoint, scale) {
+  const { x: focalX, y: focalY } = toCanvasPosition(focusPoint);
+  return fireChartGesture('face-chart-pinch', [
+    { state: State.BEGAN, focalX, focalY, scale: 1 },
+    { state: State.ACTIVE, focalX, focalY, scale: 1 },
+    { state: State.ACTIVE, focalX, focalY, scale },
+    { state: State.END, focalX, focalY, scale },
+  ]);
+}
+
+/** The centre of an unselected mark, in fractions of the canvas. */
+export function getDrawnMarkPosition(number) {
+  const mark = screen.getByTestId(`chart-mark-${number}`, { includeHiddenElements: true });
+  const { left, top, width } = StyleSheet.flatten(mark.props.style);
+  return { x: (left + width / 2) / CANVAS.width, y: (top + width / 2) / CANVAS.height };
+}
