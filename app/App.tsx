@@ -14,6 +14,7 @@ import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { RecoveryScreen } from '@/app/recovery/RecoveryScreen';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
+import { RecoveryContext } from '@/contexts/RecoveryContext';
 import { DefaultAppearanceProvider, SettingsProvider } from '@/contexts/SettingsContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
@@ -28,7 +29,7 @@ const FONTS = {
 };
 
 function LaunchGate(): ReactElement | null {
-  const [launch, retryLaunch] = useLaunch();
+  const { launch, retryLaunch, failLaunch } = useLaunch();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   // Records stay reachable in the system font if a bundled font cannot be loaded.
   const isReady = launch.status !== 'opening' && (areFontsLoaded || fontError !== null);
@@ -49,7 +50,9 @@ function LaunchGate(): ReactElement | null {
     <WorkspaceProvider workspace={launch.workspace}>
       <SettingsProvider initialSettings={launch.settings}>
         <ErrorBoundary>
-          <RootNavigator />
+          <RecoveryContext value={failLaunch}>
+            <RootNavigator />
+          </RecoveryContext>
         </ErrorBoundary>
       </SettingsProvider>
     </WorkspaceProvider>

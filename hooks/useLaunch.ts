@@ -26,14 +26,23 @@ async function launchWorkspace(services: Services): Promise<Launch> {
   }
 }
 
-/** Opens the database for the lifetime of the component. The second element tries again. */
-export function useLaunch(): [Launch, () => void] {
+interface LaunchControl {
+  launch: Launch;
+  retryLaunch: () => void;
+  /** Closes a database that opened but proved damaged, and fails the launch with `error`. */
+  failLaunch: (error: unknown) => void;
+}
+
+/** Opens the database for the lifetime of the component. */
+export function useLaunch(): LaunchControl {
   const services = useServices();
   const [launch, setLaunch] = useState<Launch>({ status: 'opening' });
-  const [attemptCount, setAttemptCount] = useState(1);
+  const [attempt, setAttempt] = useState<{ outcome?: Launch }>({});
 
   useEffect(() => {
-    const pendingLaunch = enqueueLaunchTask(() => launchWorkspace(services));
+    const pendingLaunch = enqueueLaunchTask(
+      async () => attempt.outcome ?? launchWorkspace(services),
+    );
     void pendingLaunch.then(setLaunch);
     return () => {
       void enqueueLaunchTask(async () => {
@@ -41,12 +50,16 @@ export function useLaunch(): [Launch, () => void] {
         if (result.status === 'open') await closeWorkspace(result.workspace);
       });
     };
-  }, [services, attemptCount]);
+  }, [services, attempt]);
 
-  function retryLaunch(): void {
+  function restartLaunch(outcome?: Launch): void {
     setLaunch({ status: 'opening' });
-    setAttemptCount((count) => count + 1);
+    setAttempt({ outcome });
   }
 
-  return [launch, retryLaunch];
+  return {
+    launch,
+    retryLaunch: () => restartLaunch(),
+    failLaunch: (error) => restartLaunch({ status: 'failed', error }),
+  };
 }

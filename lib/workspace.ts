@@ -1,3 +1,4 @@
+import { assertDatabaseNotLost } from '@/lib/backup/lostDatabase';
 import { finishPendingRecovery } from '@/lib/backup/pendingRecovery';
 import { createDatabase, type Database } from '@/lib/database/database';
 import { migrateDatabase } from '@/lib/database/migrate';
@@ -37,6 +38,7 @@ export async function openWorkspace(services: Services): Promise<Workspace> {
   const connection = await services.databaseDriver.openMain();
   try {
     await connection.executeQuery('pragma secure_delete = on');
+    await assertDatabaseNotLost(connection, services.fileSystem);
     await migrateDatabase(connection);
     const database = createDatabase(connection);
     await initializeFirstLaunch(database, services);

@@ -13,6 +13,11 @@ export interface DatabaseDriver {
   openMain: () => Promise<SqlConnection>;
   /** Opens a disposable copy, such as a staged backup. Writes to it need not reach `path`. */
   openFile: (path: string) => Promise<SqlConnection>;
-  /** Moves the closed main database and its journal files into an existing `targetDirectory`. */
+  /**
+   * Moves the closed main database and its journal files into an existing `targetDirectory`.
+   * Absent files are skipped, so a second call finishes an interrupted one.
+   */
   moveMainAside: (targetDirectory: string) => Promise<void>;
+  /** Moves the database file at `sourcePath` into the place of the absent main database. */
+  installMain: (sourcePath: string) => Promise<void>;
 }

@@ -1,4 +1,62 @@
-// SCAFFOLD
-export function RestoreScreen(): null {
-  return null;
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ModalScreenProps } from '@/app/navigation/routes';
+import { LastBackupText } from '@/components/backup/LastBackupText';
+import { RestoreFlowView } from '@/components/backup/RestoreFlowView';
+import { Button } from '@/components/ui/Button';
+import { ModalScreen } from '@/components/ui/ModalScreen';
+import { useFeedback } from '@/contexts/FeedbackContext';
+import { useEnterRecovery } from '@/contexts/RecoveryContext';
+import { useWorkspace } from '@/contexts/WorkspaceContext';
+import { useRestoreFlow } from '@/hooks/useRestoreFlow';
+import { useScreenAppeared } from '@/hooks/useScreenAppeared';
+import { useWriteGuard } from '@/hooks/useWrite';
+import { isDatabaseCorruptError } from '@/lib/backup/failures';
+import { loadRestoreImpact, restoreBackup } from '@/lib/backup/restoreBackup';
+
+export function RestoreScreen({ navigation }: ModalScreenProps<'Restore'>): ReactElement {
+  const { t } = useTranslation();
+  const { showMessage } = useFeedback();
+  const workspace = useWorkspace();
+  const guardWrite = useWriteGuard();
+  const enterRecovery = useEnterRecovery();
+
+  /** No transaction can replace the rows of a damaged database; recovery replaces its file. */
+  function redirectCorruption(error: unknown): never {
+    if (isDatabaseCorruptError(error)) enterRecovery(error);
+    throw error;
+  }
+
+  const { state, pickFile, confirmRestore } = useRestoreFlow({
+    loadImpact: (staged) => loadRestoreImpact(workspace, staged).catch(redirectCorruption),
+    restore: (staged) => restoreBackup(workspace, staged).catch(redirectCorruption),
+  });
+  const isRestoring = state.status === 'restoring';
+
+  useScreenAppeared(pickFile);
+  usePreventRemove(isRestoring, () => showMessage({ text: t('backup.keepOpen') }));
+
+  return (
+    <ModalScreen title={t('restore.title')} onClose={isRestoring ? undefined : navigation.goBack}>
+      <RestoreFlowView
+        state={state}
+        onPickFile={pickFile}
+        onConfirm={() => guardWrite(confirmRestore)}
+        onDone={navigation.goBack}
+        backupOffer={
+          <>
+            <Button
+              label={t('restore.backUpFirst')}
+              icon="export-variant"
+              variant="outlined"
+              onPress={() => navigation.navigate('Backup')}
+            />
+            <LastBackupText isCentered />
+          </>
+        }
+      />
+    </ModalScreen>
+  );
 }

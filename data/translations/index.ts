@@ -9,7 +9,9 @@ import { faceMaps } from '@/data/translations/faceMaps';
 import { income } from '@/data/translations/income';
 import { photos } from '@/data/translations/photos';
 import { procedures } from '@/data/translations/procedures';
+import { recovery } from '@/data/translations/recovery';
 import { reminders } from '@/data/translations/reminders';
+import { restore } from '@/data/translations/restore';
 import { schedule } from '@/data/translations/schedule';
 import { sections } from '@/data/translations/sections';
 import { settings } from '@/data/translations/settings';
@@ -30,7 +32,9 @@ const FEATURES = {
   income,
   photos,
   procedures,
+  recovery,
   reminders,
+  restore,
   schedule,
   sections,
   settings,

@@ -1,4 +1,5 @@
 import {
+  backupDatabaseAsync,
   deleteDatabaseAsync,
   deserializeDatabaseAsync,
   openDatabaseAsync,
@@ -27,16 +28,24 @@ export function createBrowserDatabaseDriver(
 
   const openDatabase = (): Promise<SQLiteDatabase> =>
     openDatabaseAsync(databaseName, { useNewConnection: true });
+  const openCopy = async (path: string): Promise<SQLiteDatabase> =>
+    deserializeDatabaseAsync(await fileSystem.readBytes(path), { useNewConnection: true });
 
   return {
     openMain: async () => createConnection(await openDatabase()),
-    openFile: async (path) =>
-      createConnection(await deserializeDatabaseAsync(await fileSystem.readBytes(path))),
+    openFile: async (path) => createConnection(await openCopy(path)),
     async moveMainAside(targetDirectory) {
       const connection = createConnection(await openDatabase());
       await connection.writeSnapshot(`${targetDirectory}/glowfile.db`);
       await connection.close();
       await deleteDatabaseAsync(databaseName);
+    },
+    async installMain(sourcePath) {
+      const sourceDatabase = await openCopy(sourcePath);
+      const destDatabase = await openDatabase();
+      await backupDatabaseAsync({ sourceDatabase, destDatabase });
+      await Promise.all([sourceDatabase.closeAsync(), destDatabase.closeAsync()]);
+      await fileSystem.remove(sourcePath);
     },
   };
 }

@@ -6,64 +6,94 @@ import type { DatabaseDriver, SqlConnection, SqlValue } from '@/platform/databas
 export interface SqlJsDriver extends DatabaseDriver {
   /** Every statement run on the main database, oldest first. */
   statements: { sql: string; parameters: SqlValue[] }[];
-  /** The main database's committed content, as a process that starts now would find it. */
-  exportMain: () => Uint8Array;
+  /** The committed content of the main database; null if it is absent. */
+  exportMain: () => Uint8Array | null;
   /** Replaces the content of the closed main database, for example with damaged bytes. */
   replaceMain: (bytes: Uint8Array | null) => void;
 }
 
+interface DatabaseFile {
+  database: Database;
+  initialBytes: Uint8Array;
+}
+
 const sqlJsPromise = initSqlJs();
+
+/** Returns false if `sql` fails with `expectedMessage`, and throws any other error. */
+function tryStatement(database: Database, sql: string, expectedMessage: RegExp): boolean {
+  try {
+    database.exec(sql);
+    return true;
+  } catch (error) {
+    if (expectedMessage.test(String(error))) return false;
+    throw error;
+  }
+}
+
+/** sql.js cannot export a file that it cannot read, but such a file cannot have changed either. */
+function exportFile({ database, initialBytes }: DatabaseFile): Uint8Array {
+  const isReadable = tryStatement(database, 'pragma page_count', /not a database|malformed/);
+  return isReadable ? database.export() : initialBytes;
+}
 
 /** Real SQLite in memory. The main database outlives its connections, as a file does. */
 export async function createSqlJsDriver(fileSystem: MemoryFileSystem): Promise<SqlJsDriver> {
   const sqlJs = await sqlJsPromise;
-  let mainDatabase = new sqlJs.Database();
+  let mainFile: DatabaseFile | null = null;
+
+  function loadFile(bytes: Uint8Array): DatabaseFile {
+    // sql.js writes into the array that it receives.
+    return { database: new sqlJs.Database(bytes.slice()), initialBytes: bytes };
+  }
 
   function createConnection(
-    database: Database,
+    file: DatabaseFile,
     statementLog: SqlJsDriver['statements'],
-    releaseDatabase: () => void,
+    releaseFile: () => void,
   ): SqlConnection {
     let isOpen = true;
     return {
       async executeQuery(sql, parameters = []) {
         if (!isOpen) throw new Error(`The connection is closed: sql=${sql}`);
         statementLog.push({ sql, parameters });
-        return (database.exec(sql, parameters)[0]?.values ?? []) as SqlValue[][];
+        return (file.database.exec(sql, parameters)[0]?.values ?? []) as SqlValue[][];
       },
-      async writeSnapshot(targetPath) {
-        // `export` reopens the database, which resets its pragmas.
-        const bytes = database.export();
-        database.exec('pragma foreign_keys = on; pragma secure_delete = on');
-        await fileSystem.writeBytes(targetPath, bytes);
-      },
+      writeSnapshot: (targetPath) => fileSystem.writeBytes(targetPath, file.database.export()),
       async close() {
         isOpen = false;
-        releaseDatabase();
+        releaseFile();
       },
     };
   }
 
   const driver: SqlJsDriver = {
     statements: [],
-    exportMain: () => mainDatabase.export(),
+    exportMain: () => mainFile && exportFile(mainFile),
     replaceMain(bytes) {
-      mainDatabase.close();
-      // sql.js writes into the array that it receives.
-      mainDatabase = new sqlJs.Database(bytes?.slice());
+      mainFile?.database.close();
+      mainFile = bytes && loadFile(bytes);
     },
     async openMain() {
-      // Reopening rolls back a transaction that an earlier connection left unfinished.
-      driver.replaceMain(driver.exportMain());
-      return createConnection(mainDatabase, driver.statements, () => undefined);
+      mainFile ??= loadFile(new Uint8Array());
+      // A new connection finds an unfinished transaction rolled back, and foreign keys off.
+      tryStatement(mainFile.database, 'rollback', /no transaction is active/);
+      mainFile.database.exec('pragma foreign_keys = off');
+      return createConnection(mainFile, driver.statements, () => undefined);
     },
     async openFile(path) {
-      const database = new sqlJs.Database((await fileSystem.readBytes(path)).slice());
-      return createConnection(database, [], () => database.close());
+      if (encodeURI(path) !== path) throw new Error(`iOS parses path=${path} as a URL`);
+      const file = loadFile(await fileSystem.readBytes(path));
+      return createConnection(file, [], () => file.database.close());
     },
     async moveMainAside(targetDirectory) {
-      await fileSystem.writeBytes(`${targetDirectory}/glowfile.db`, driver.exportMain());
+      if (mainFile === null) return;
+      await fileSystem.writeBytes(`${targetDirectory}/glowfile.db`, exportFile(mainFile));
       driver.replaceMain(null);
+    },
+    async installMain(sourcePath) {
+      if (mainFile !== null) throw new Error('EEXIST: the main database exists');
+      driver.replaceMain(await fileSystem.readBytes(sourcePath));
+      await fileSystem.remove(sourcePath);
     },
   };
   return driver;

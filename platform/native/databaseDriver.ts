@@ -30,4 +30,8 @@ export const databaseDriver: DatabaseDriver = {
       }
     }
   },
+  async installMain(sourcePath) {
+    await fileSystem.excludeFromCloudBackup(DATABASE_DIRECTORY);
+    await fileSystem.move(sourcePath, `${DATABASE_DIRECTORY}/${DATABASE_NAME}`);
+  },
 };

@@ -6,7 +6,10 @@ import { toFilePath, toFileUri } from '@/platform/native/fileUris';
 
 async function remove(path: string): Promise<void> {
   // `unlink` rejects an absent path.
-  if (await RNFS.exists(path)) await RNFS.unlink(path);
+  if (!(await RNFS.exists(path))) return;
+  await RNFS.unlink(path);
+  // On Android `unlink` resolves after a failed deletion too.
+  if (await RNFS.exists(path)) throw new Error(`unlink left path=${path} in place`);
 }
 
 export const fileSystem: FileSystem = {

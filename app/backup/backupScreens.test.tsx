@@ -1,0 +1,301 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createClient } from '@/lib/clients/clients';
+import { SCHEMA_VERSION } from '@/lib/database/migrate';
+import { closeWorkspace } from '@/lib/workspace';
+import { flushUpdates, launchApp, openSection, press, renderApp } from '@/tests/support/app';
+import {
+  createPractice,
+  dumpRecords,
+  encodeText,
+  exportArchive,
+  listCachedFiles,
+  offerDocument,
+  setFreeBytes,
+} from '@/tests/support/backups';
+import { buildClientValues } from '@/tests/support/records';
+import {
+  createTrialWorkspace,
+  createWorkspace,
+  enterReadOnlyMode,
+} from '@/tests/support/workspace';
+import { toInstant } from '@/utils/localDate';
+
+const buildNames = (count) => Array.from({ length: count }, (_, index) => `Client ${index}`);
+
+async function openSettings(preparedWorkspace) {
+  const workspace = await launchApp(preparedWorkspace);
+  await openSection('Settings');
+  return workspace;
+}
+
+async function pickFile(preparedWorkspace, bytes) {
+  const workspace = await openSettings(preparedWorkspace);
+  offerDocument(workspace.services, bytes);
+  await press('Restore from file');
+  return workspace;
+}
+
+/** Delays calls of `methodName` until the returned function is called. */
+function suspendMethod(service, methodName) {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  const method = service[methodName];
+  service[methodName] = (...callArguments) => promise.then(() => method(...callArguments));
+  return async () => {
+    await act(async () => resolve());
+    await flushUpdates();
+  };
+}
+
+describe('Backup', () => {
+  test('Settings shows the date and size afterwards, in read-only mode too', async () => {
+    const workspace = await createPractice();
+    await enterReadOnlyMode(workspace);
+    await openSettings(workspace);
+
+    await press('Create backup');
+    await press('Done');
+
+    expect(await screen.findByText('Last created 27 Jan 2027 · 0.1 MB')).toBeOnTheScreen();
+  });
+
+  test('cannot be closed while it runs', async () => {
+    const { services } = await openSettings(await createPractice());
+    const resume = suspendMethod(services.archiver, 'zipDirectory');
+
+    await press('Create backup');
+    await screen.findByRole('progressbar', { name: 'Packing records and photos' });
+
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    await resume();
+  });
+
+  test('a failure shares nothing', async () => {
+    const { services } = await openSettings(await createPractice());
+    jest.spyOn(services.archiver, 'zipDirectory').mockResolvedValue(undefined);
+
+    await press('Create backup');
+
+    expect(await screen.findByText('The backup was not created')).toBeOnTheScreen();
+    expect(services.sharing.sharedFiles).toEqual([]);
+  });
+
+  test('succeeds on a retry after space is freed', async () => {
+    const { services } = await openSettings(await createPractice());
+    await setFreeBytes(services.fileSystem, 0);
+    await press('Create backup');
+    await screen.findByText('Not enough storage');
+
+    await setFreeBytes(services.fileSystem, 1_000_000_000);
+    await press('Try again');
+
+    expect(await screen.findByText('Backup created')).toBeOnTheScreen();
+  });
+
+  test('the file can be shared again after the share sheet failed', async () => {
+    const { services } = await openSettings(await createPractice());
+    jest.spyOn(services.sharing, 'shareFile').mockRejectedValueOnce(new Error('No activity'));
+    await press('Create backup');
+    await screen.findByText('The file was not sent');
+
+    await press('OK');
+    await press('Save or send');
+
+    expect(services.sharing.sharedFiles).toHaveLength(1);
+  });
+});
+
+describe('the prompt on Schedule', () => {
+  const PROMPT_NAME = /14 days without a backup/;
+
+  async function launchWithOldChange() {
+    const workspace = await createWorkspace({ now: '2026-12-20T08:00' });
+    await createClient(workspace, buildClientValues());
+    workspace.services.clock.setNow(toInstant('2027-01-12T08:00'));
+    await launchApp(workspace);
+    await screen.findByRole('button', { name: PROMPT_NAME });
+  }
+
+  test('creates a backup and then disappears', async () => {
+    await launchWithOldChange();
+
+    await press(PROMPT_NAME);
+    await press('Done');
+
+    expect(screen.queryByRole('button', { name: PROMPT_NAME })).toBeNull();
+  });
+
+  test('can be dismissed', async () => {
+    await launchWithOldChange();
+
+    await press('Remind me later');
+
+    expect(screen.queryByRole('button', { name: PROMPT_NAME })).toBeNull();
+  });
+});
+
+describe('Restore', () => {
+  const exportOldArchive = async () =>
+    exportArchive(await createPractice(buildNames(2), { now: '2026-01-12T08:00' }));
+
+  test('a year-old backup with 2 clients over 40 shows its date and both counts', async () => {
+    await pickFile(await createPractice(buildNames(40)), await exportOldArchive());
+
+    expect(await screen.findByText('12 January 2026')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Clients: 2 in the backup, 40 on this device')).toBeOnTheScreen();
+    expect(screen.getByText(/more records than the backup/)).toBeOnTheScreen();
+  });
+
+  test('says when the app will be read-only afterwards', async () => {
+    await pickFile(await createTrialWorkspace(), await exportOldArchive());
+
+    expect(await screen.findByText(/will be read-only afterwards/)).toBeOnTheScreen();
+  });
+
+  test('continues after backing up the current data', async () => {
+    const { services } = await pickFile(await createPractice(), await exportOldArchive());
+
+    await press('Back up first');
+    await press('Done');
+    await press('Replace data');
+
+    expect(await screen.findByText('Backup restored')).toBeOnTheScreen();
+    expect(services.sharing.sharedFiles).toHaveLength(1);
+  });
+
+  test('closing the confirmation changes nothing and removes staging', async () => {
+    const workspace = await pickFile(await createPractice(), await exportOldArchive());
+    const expectedRecords = await dumpRecords(workspace);
+    await screen.findByRole('button', { name: 'Replace data' });
+
+    await press('Close');
+
+    expect(await dumpRecords(workspace)).toEqual(expectedRecords);
+    expect(listCachedFiles(workspace.services)).toEqual([]);
+  });
+
+  test('closing during the check removes staging when the check ends', async () => {
+    const workspace = await createPractice();
+    const resume = suspendMethod(workspace.services.archiver, 'extractEntries');
+    await pickFile(workspace, await exportOldArchive());
+    await screen.findByRole('progressbar', { name: 'Unpacking' });
+
+    await press('Close');
+    await resume();
+
+    expect(listCachedFiles(workspace.services)).toEqual([]);
+  });
+
+  test('cannot be closed while it replaces the data', async () => {
+    const { services } = await pickFile(await createPractice(), await exportOldArchive());
+    await screen.findByRole('button', { name: 'Replace data' });
+    const resume = suspendMethod(services.fileSystem, 'move');
+
+    await press('Replace data');
+
+    expect(screen.getByText('Restoring your records')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    await resume();
+  });
+
+  test('applies the backup’s language without a restart', async () => {
+    const source = await createWorkspace({ locale: { languageCodes: ['de'] } });
+    await pickFile(await createWorkspace(), await exportArchive(source));
+
+    await press('Restore');
+
+    expect(await screen.findByText('Ihre Daten sind zurück')).toBeOnTheScreen();
+  });
+
+  test('a bad file shows the standard message and its cause', async () => {
+    await pickFile(await createPractice(), new Uint8Array());
+
+    expect(
+      await screen.findByText('Backup file is damaged or from a newer version'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('The file is empty.')).toBeOnTheScreen();
+  });
+
+  test('read-only mode opens the Paywall in place of the picker', async () => {
+    const workspace = await createPractice();
+    await enterReadOnlyMode(workspace);
+
+    await pickFile(workspace, await exportOldArchive());
+
+    expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+  });
+
+  test('a database that opened but has damaged pages leads to the recovery screen', async () => {
+    const workspace = await createPractice();
+    const [[rootPage, pageBytes]] = await workspace.database.runExclusive(({ executeQuery }) =>
+      executeQuery(
+        "select rootpage, page_size from sqlite_schema, pragma_page_size where name = 'face_marks'",
+      ),
+    );
+    const { databaseDriver } = workspace.services;
+    databaseDriver.replaceMain(
+      databaseDriver.exportMain().fill(0xff, (rootPage - 1) * pageBytes, rootPage * pageBytes),
+    );
+    await pickFile(workspace, await exportOldArchive());
+
+    await press('Replace data');
+
+    expect(await screen.findByText('Your records did not open')).toBeOnTheScreen();
+  });
+});
+
+describe('Recovery', () => {
+  async function launchDamagedDevice() {
+    const workspace = await createPractice(['Lea Brandt']);
+    await closeWorkspace(workspace);
+    const { services } = workspace;
+    const intactBytes = services.databaseDriver.exportMain();
+    services.databaseDriver.replaceMain(encodeText('damaged'.repeat(1000)));
+    await renderApp(services);
+    await screen.findByText('Your records did not open');
+    return { services, intactBytes };
+  }
+
+  test('Try again opens a database that has become readable', async () => {
+    const { services, intactBytes } = await launchDamagedDevice();
+    services.databaseDriver.replaceMain(intactBytes);
+
+    await press('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Schedule' })).toBeOnTheScreen();
+  });
+
+  test('restores from a file and opens the app', async () => {
+    const { services } = await launchDamagedDevice();
+    offerDocument(services, await exportArchive(await createPractice(['Anna Schneider'])));
+
+    await press('Restore from file');
+    await press('Restore');
+    await press('Done');
+
+    expect(await screen.findByText('Anna Schneider')).toBeOnTheScreen();
+  });
+
+  test('closing a refused file returns to the recovery screen', async () => {
+    const { services } = await launchDamagedDevice();
+    offerDocument(services, new Uint8Array());
+    await press('Restore from file');
+
+    await press('Close');
+
+    expect(screen.getByText('Your records did not open')).toBeOnTheScreen();
+  });
+
+  test('a newer schema asks for an update', async () => {
+    const workspace = await createWorkspace();
+    await workspace.database.runExclusive(({ executeQuery }) =>
+      executeQuery(`pragma user_version = ${SCHEMA_VERSION + 1}`),
+    );
+    await closeWorkspace(workspace);
+
+    await renderApp(workspace.services);
+
+    expect(await screen.findByText('Update Glowfile')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,327 @@
+import fc from 'fast-check';
+
+import { createMemoryFileSystem } from '@/dev/standIns/memoryFileSystem';
+import { AccessDeniedError, loadAccess, loadAccessState } from '@/lib/access/access';
+import { loadBackupStatus } from '@/lib/backup/backupStatus';
+import { loadRestoreImpact, restoreBackup } from '@/lib/backup/restoreBackup';
+import { clients, deviceState, faceMarks, photos, visits } from '@/lib/database/schema';
+import { reconcileReminders } from '@/lib/reminders/reconcileReminders';
+import { getRecordsDirectory, resolvePhotoPath } from '@/lib/storagePaths';
+import { CHANGE_TOPICS } from '@/lib/workspace';
+import {
+  addPractice,
+  createPractice,
+  dumpPhotos,
+  dumpRecords,
+  exportArchive,
+  getFailure,
+  listCachedFiles,
+  restoreArchive,
+  setFreeBytes,
+  stageArchive,
+} from '@/tests/support/backups';
+import { relaunch } from '@/tests/support/faults';
+import { addClient, addFaceMap, addVisit } from '@/tests/support/records';
+import {
+  createTrialWorkspace,
+  createWorkspace,
+  enterReadOnlyMode,
+} from '@/tests/support/workspace';
+
+const buildNames = (count) => Array.from({ length: count }, (_, index) => `Client ${index}`);
+
+function loadCurrentAccess({ database, services }) {
+  return loadAccess(database.orm, services.clock.getNow());
+}
+
+async function readPhotoFiles({ database, services: { fileSystem } }) {
+  const rows = await database.orm.select().from(photos).orderBy(photos.id);
+  return Promise.all(
+    rows.map((row) => fileSystem.readBytes(resolvePhotoPath(fileSystem, row.filePath))),
+  );
+}
+
+describe('records', () => {
+  test('replace every table and photo of the device', async () => {
+    const source = await createPractice(undefined, { locale: { languageCodes: ['uk'] } });
+    const target = await createPractice(['Lea Brandt']);
+
+    await restoreArchive(target, await exportArchive(source));
+
+    expect(await dumpRecords(target)).toEqual(await dumpRecords(source));
+  });
+
+  test('return to an earlier state of the same device', async () => {
+    const workspace = await createPractice();
+    const [archive, expectedRecords] = [
+      await exportArchive(workspace),
+      await dumpRecords(workspace),
+    ];
+    await addPractice(workspace, ['Lea Brandt']);
+
+    await restoreArchive(workspace, archive);
+
+    expect(await dumpRecords(workspace)).toEqual(expectedRecords);
+  });
+
+  test('keep any text and any coordinate exactly', async () => {
+    const markArbitrary = fc.record({
+      x: fc.double({ min: 0, max: 1, noNaN: true }),
+      note: fc.string({ unit: 'grapheme' }).filter((text) => !text.includes('\0')),
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.array(markArbitrary), async (marks) => {
+        const [source, target] = [await createWorkspace(), await createWorkspace()];
+        await addFaceMap(source, { visitId: await addVisit(source), marks });
+
+        await restoreArchive(target, await exportArchive(source));
+
+        expect(await dumpRecords(target)).toEqual(await dumpRecords(source));
+      }),
+      { seed: 5, numRuns: 10 },
+    );
+  });
+
+  test('of a long table are copied in bounded batches', async () => {
+    const [source, target] = [await createWorkspace(), await createWorkspace()];
+    await addFaceMap(source, { visitId: await addVisit(source), marks: Array(3000).fill({}) });
+
+    await restoreArchive(target, await exportArchive(source));
+
+    const { statements } = target.services.databaseDriver;
+    expect(await target.database.orm.$count(faceMarks)).toBe(3000);
+    expect(Math.max(...statements.map(({ parameters }) => parameters.length))).toBeLessThanOrEqual(
+      8000,
+    );
+  });
+
+  test('are announced on every topic', async () => {
+    const workspace = await createWorkspace();
+    const listener = jest.fn();
+    workspace.changes.subscribe(listener);
+
+    await restoreArchive(workspace, await exportArchive(await createPractice()));
+
+    expect(listener.mock.calls).toEqual([[CHANGE_TOPICS]]);
+  });
+
+  test('count as backed up at the date of the backup', async () => {
+    const archive = await exportArchive(await createWorkspace({ now: '2027-01-05T08:00' }));
+    const workspace = await createWorkspace();
+
+    await restoreArchive(workspace, archive);
+
+    expect(await loadBackupStatus(workspace)).toMatchObject({
+      lastBackupAt: '2027-01-05T07:00:00.000Z',
+      lastBackupBytes: archive.length,
+      firstChangeSinceBackupAt: null,
+    });
+  });
+});
+
+describe('files', () => {
+  test('a damaged photo on the device is replaced by the backup’s copy', async () => {
+    const workspace = await createPractice();
+    const { fileSystem } = workspace.services;
+    const [archive, expectedFiles] = [
+      await exportArchive(workspace),
+      await readPhotoFiles(workspace),
+    ];
+    const [{ filePath }] = await workspace.database.orm.select().from(photos);
+    await fileSystem.remove(resolvePhotoPath(fileSystem, filePath));
+    await fileSystem.writeBytes(resolvePhotoPath(fileSystem, filePath), new Uint8Array());
+
+    await restoreArchive(workspace, archive);
+
+    expect(await readPhotoFiles(workspace)).toEqual(expectedFiles);
+  });
+
+  test('staging is removed after a restore', async () => {
+    const workspace = await createWorkspace();
+
+    await restoreArchive(workspace, await exportArchive(await createPractice()));
+
+    expect(listCachedFiles(workspace.services)).toEqual([]);
+  });
+
+  test('restored photos are excluded from cloud backup', async () => {
+    const workspace = await createWorkspace();
+    const { fileSystem } = workspace.services;
+
+    await restoreArchive(workspace, await exportArchive(await createPractice()));
+
+    expect(fileSystem.cloudExcludedPaths).toContain(getRecordsDirectory(fileSystem));
+  });
+
+  test('a full disk at the second photo removes the first again', async () => {
+    const workspace = await createPractice(['Lea Brandt']);
+    const { fileSystem } = workspace.services;
+    const expectedPhotos = dumpPhotos(workspace.services);
+    const staged = await stageArchive(
+      workspace.services,
+      await exportArchive(await createPractice()),
+    );
+    const { move } = fileSystem;
+    jest
+      .spyOn(fileSystem, 'move')
+      .mockImplementationOnce(move)
+      .mockRejectedValueOnce(new Error('ENOSPC'));
+
+    const failure = await getFailure(restoreBackup(workspace, staged));
+
+    expect(failure).toEqual({ kind: 'storageFull', missingBytes: null });
+    expect(dumpPhotos(workspace.services)).toEqual(expectedPhotos);
+  });
+
+  test('too little space for the transaction is refused', async () => {
+    const workspace = await createWorkspace();
+    const staged = await stageArchive(
+      workspace.services,
+      await exportArchive(await createPractice()),
+    );
+    await setFreeBytes(workspace.services.fileSystem, 0);
+
+    expect(await getFailure(restoreBackup(workspace, staged))).toEqual({
+      kind: 'storageFull',
+      missingBytes: expect.any(Number),
+    });
+  });
+
+  test('every photo opens after the document directory’s path changes', async () => {
+    const workspace = await createWorkspace();
+    await restoreArchive(workspace, await exportArchive(await createPractice()));
+    const expectedFiles = await readPhotoFiles(workspace);
+    const entries = new Map(
+      [...workspace.services.fileSystem.entries].map(([path, content]) => [
+        path.replace('/container', '/moved'),
+        content,
+      ]),
+    );
+    const fileSystem = createMemoryFileSystem({ entries, containerPath: '/moved' });
+
+    const movedWorkspace = await relaunch({ ...workspace.services, fileSystem });
+
+    expect(await readPhotoFiles(movedWorkspace)).toEqual(expectedFiles);
+  });
+});
+
+describe('access', () => {
+  test('an active entitlement in the backup grants nothing', async () => {
+    const workspace = await createTrialWorkspace();
+
+    await restoreArchive(workspace, await exportArchive(await createWorkspace()));
+
+    expect((await loadCurrentAccess(workspace)).mode).toBe('trial');
+  });
+
+  test('the device keeps its subscription', async () => {
+    const workspace = await createWorkspace();
+
+    await restoreArchive(
+      workspace,
+      await exportArchive(await createTrialWorkspace({ now: '2026-01-12T08:00' })),
+    );
+
+    expect((await loadCurrentAccess(workspace)).mode).toBe('full');
+  });
+
+  test.each([
+    ['backup', '2027-01-02T08:00', '2027-01-12T08:00'],
+    ['device', '2027-01-12T08:00', '2027-01-02T08:00'],
+  ])(
+    'the trial keeps the earlier start, of the %s, and the later maximum',
+    async (_, backupNow, deviceNow) => {
+      const workspace = await createTrialWorkspace({ now: deviceNow });
+
+      await restoreArchive(
+        workspace,
+        await exportArchive(await createTrialWorkspace({ now: backupNow })),
+      );
+
+      expect(await loadAccessState(workspace.database.orm)).toMatchObject({
+        trialStartedAt: '2027-01-02T07:00:00.000Z',
+        latestSeenAt: '2027-01-12T07:00:00.000Z',
+      });
+    },
+  );
+
+  test('a trial accepts more than five clients', async () => {
+    const workspace = await createTrialWorkspace();
+
+    await restoreArchive(workspace, await exportArchive(await createPractice(buildNames(8))));
+
+    expect(await workspace.database.orm.$count(clients)).toBe(8);
+  });
+
+  test('read-only mode refuses a restore and changes nothing', async () => {
+    const workspace = await createPractice(['Lea Brandt']);
+    await enterReadOnlyMode(workspace);
+    const expectedRecords = await dumpRecords(workspace);
+
+    const restorePromise = restoreArchive(workspace, await exportArchive(await createPractice()));
+
+    await expect(restorePromise).rejects.toThrow(AccessDeniedError);
+    expect(await dumpRecords(workspace)).toEqual(expectedRecords);
+  });
+
+  test.each([
+    ['a trial', createTrialWorkspace, true],
+    ['a subscription', createWorkspace, false],
+  ])(
+    'a year-old backup over %s predicts read-only mode correctly',
+    async (_, createTarget, expected) => {
+      const workspace = await createTarget();
+      const archive = await exportArchive(await createWorkspace({ now: '2026-01-12T08:00' }));
+
+      const impact = await loadRestoreImpact(
+        workspace,
+        await stageArchive(workspace.services, archive),
+      );
+
+      expect(impact.isReadOnlyAfterwards).toBe(expected);
+    },
+  );
+});
+
+describe('device state', () => {
+  test('notification ids of the other device are not carried over', async () => {
+    const [source, target] = [await createWorkspace(), await createWorkspace()];
+    await addVisit(source, { reminderOffsetMin: 60, notificationId: 'other-device' });
+
+    await restoreArchive(target, await exportArchive(source));
+
+    expect(await target.database.orm.select().from(visits)).toMatchObject([
+      { reminderOffsetMin: 60, notificationId: null },
+    ]);
+  });
+
+  test('a pending photo pick is dropped, since its client is gone', async () => {
+    const workspace = await createWorkspace();
+    await workspace.database.orm
+      .update(deviceState)
+      .set({ pendingPhotoClientId: await addClient(workspace) });
+
+    await restoreArchive(workspace, await exportArchive(await createWorkspace()));
+
+    expect(await workspace.database.orm.select().from(deviceState)).toMatchObject([
+      { pendingPhotoClientId: null },
+    ]);
+  });
+
+  test('one planned and one cancelled visit over three reminders leave one reminder', async () => {
+    const [source, target] = [await createWorkspace(), await createWorkspace()];
+    const futureVisit = { startAt: '2027-01-20T10:00', reminderOffsetMin: 60 };
+    await addVisit(source, futureVisit);
+    await addVisit(source, { ...futureVisit, status: 'cancelled' });
+    const { notifications } = target.services;
+    notifications.permission = 'granted';
+    for (let index = 0; index < 3; index += 1) await addVisit(target, futureVisit);
+    await reconcileReminders(target);
+    expect(notifications.pendingRequests.size).toBe(3);
+
+    await restoreArchive(target, await exportArchive(source));
+    await reconcileReminders(target);
+
+    expect(notifications.pendingRequests.size).toBe(1);
+  });
+});
