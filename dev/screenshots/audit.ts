@@ -12,12 +12,20 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
       // This rule concerns keyboard scrolling in a browser; native scroll views need no tab stop.
       rules: { 'scrollable-region-focusable': { enabled: false } },
     });
+    // Initials and mark numbers are symbols, which WCAG 2.5.3 does not count as a visible label.
+    const hasSymbolicText = (selector: string): boolean =>
+      Boolean(
+        document.querySelector(selector)?.querySelector('svg text, [data-testid=client-initials]'),
+      );
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>
-        nodes.map(
-          ({ html, failureSummary }) => `axe ${id}: ${html.slice(0, 120)} ${failureSummary}`,
-        ),
+        nodes
+          .filter(
+            ({ target }) =>
+              id !== 'label-content-name-mismatch' || !hasSymbolicText(String(target)),
+          )
+          .map(({ html, failureSummary }) => `axe ${id}: ${html.slice(0, 120)} ${failureSummary}`),
       );
   });
 }
