@@ -31,6 +31,7 @@ const OUTCOME_TONES: Record<UnsuccessfulOutcome, Tone> = {
 
 const styles = StyleSheet.create({
   actions: { gap: SPACING.sm },
+  notice: { marginBottom: SPACING.xs },
 });
 
 function OutcomeNotice({ outcome }: { outcome: UnsuccessfulOutcome }): ReactElement {
@@ -39,7 +40,11 @@ function OutcomeNotice({ outcome }: { outcome: UnsuccessfulOutcome }): ReactElem
   const tone = OUTCOME_TONES[outcome];
   // iOS has no live regions.
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
-  return <Notice tone={tone} icon={tone === 'primary' ? 'information' : 'alert'} text={text} />;
+  return (
+    <View style={styles.notice}>
+      <Notice tone={tone} icon={tone === 'primary' ? 'information' : 'alert'} text={text} />
+    </View>
+  );
 }
 
 export function PaywallActions({

@@ -11,7 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { MARK_COLORS } from '@/constants/faceMaps';
 import { TRIAL_CLIENT_LIMIT } from '@/constants/limits';
 import { SPACING } from '@/constants/tokens';
-import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+
+interface PaywallIntroProps {
+  reason: RootStackParams['Paywall']['reason'];
+  illustrationWidth: number;
+}
 
 const BENEFITS = ['unlimited', 'offline', 'readable'] as const;
 
@@ -28,9 +32,8 @@ const styles = StyleSheet.create({
 });
 
 /** Why the Paywall opened, and what a subscription gives. */
-export function PaywallIntro({ reason }: RootStackParams['Paywall']): ReactElement {
+export function PaywallIntro({ reason, illustrationWidth }: PaywallIntroProps): ReactElement {
   const { t } = useTranslation();
-  const isWide = useIsWideLayout();
   return (
     <View style={layoutStyles.stack}>
       <View style={styles.header}>
@@ -43,7 +46,7 @@ export function PaywallIntro({ reason }: RootStackParams['Paywall']): ReactEleme
           </Text>
         </View>
         <Card variant="featured" style={styles.illustration} aria-hidden>
-          <FaceMapThumbnail marks={ILLUSTRATION_MARKS} width={isWide ? 150 : 96} />
+          <FaceMapThumbnail marks={ILLUSTRATION_MARKS} width={illustrationWidth} />
         </Card>
       </View>
       <Text color="textSecondary">

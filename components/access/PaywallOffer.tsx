@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RootStackParams } from '@/app/navigation/routes';
@@ -7,31 +7,32 @@ import { PaywallActions } from '@/components/access/PaywallActions';
 import { PaywallIntro } from '@/components/access/PaywallIntro';
 import { PlanOptions } from '@/components/access/PlanOptions';
 import { PlansPlaceholder } from '@/components/access/PlansPlaceholder';
+import { Card } from '@/components/ui/Card';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { PlanId } from '@/constants/enums';
-import { SPACING } from '@/constants/tokens';
+import { MAX_FORM_WIDTH, SPACING } from '@/constants/tokens';
 import { usePlans, useStoreActions } from '@/hooks/useAccessStore';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  column: { flexGrow: 1, gap: SPACING.lg, justifyContent: 'space-between' },
-  columns: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  phone: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.lg, padding: SPACING.lg },
+  phoneOffer: { gap: SPACING.xl },
+  tablet: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 960,
-    gap: SPACING.xxxl,
+    maxWidth: MAX_FORM_WIDTH,
+    gap: SPACING.xxl,
     padding: SPACING.xl,
   },
-  offer: { gap: SPACING.xl },
+  wideTablet: { flexDirection: 'row', alignItems: 'center', maxWidth: 1040, gap: SPACING.xxxl },
+  tabletOffer: { gap: SPACING.xl, padding: SPACING.xl },
 });
 
-/** The reason, the plans and the store's actions: one column on a phone, two when wide. */
+/** The reason, the plans and the store's actions: bottom-anchored on a phone, else centred. */
 export function PaywallOffer({ reason }: RootStackParams['Paywall']): ReactElement {
   const isWide = useIsWideLayout();
+  const isPhone = useWindowDimensions().width < MAX_FORM_WIDTH;
   const insets = useSafeAreaInsets();
   const { data: plans, isError, isFetching, refetch } = usePlans();
   const storeActions = useStoreActions();
@@ -63,23 +64,25 @@ export function PaywallOffer({ reason }: RootStackParams['Paywall']): ReactEleme
       contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom }]}
       alwaysBounceVertical={false}
     >
-      {isWide ? (
-        <View style={styles.columns}>
-          <View style={layoutStyles.fill}>
-            <PaywallIntro reason={reason} />
-          </View>
-          <View style={[layoutStyles.fill, styles.offer]}>
-            {planOptions}
-            {actions}
-          </View>
-        </View>
-      ) : (
-        <View style={[layoutStyles.formContent, styles.column]}>
-          <View style={styles.offer}>
-            <PaywallIntro reason={reason} />
+      {isPhone ? (
+        <View style={styles.phone}>
+          <View style={styles.phoneOffer}>
+            <PaywallIntro reason={reason} illustrationWidth={96} />
             {planOptions}
           </View>
           {actions}
+        </View>
+      ) : (
+        <View style={[styles.tablet, isWide && styles.wideTablet]}>
+          <View style={isWide && layoutStyles.fill}>
+            <PaywallIntro reason={reason} illustrationWidth={150} />
+          </View>
+          <View style={isWide && layoutStyles.fill}>
+            <Card style={styles.tabletOffer}>
+              {planOptions}
+              {actions}
+            </Card>
+          </View>
         </View>
       )}
     </ScrollView>
