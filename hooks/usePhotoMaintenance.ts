@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorMessageKey } from '@/lib/errors';
-import type { AddPhotosResult } from '@/lib/photos/addPhotos';
 import { preparePhotoDirectory, removeOrphanPhotoFiles } from '@/lib/photos/photoFiles';
-import { recoverInterruptedPick } from '@/lib/photos/pickPhotos';
+import { recoverInterruptedPick, type RecoveredPick } from '@/lib/photos/pickPhotos';
 
 /** The sweep reads every photo row, so it waits until the first screen has loaded its data. */
 const SWEEP_DELAY_MS = 3000;
@@ -17,12 +16,14 @@ export function usePhotoMaintenance(): void {
   const { t } = useTranslation();
   const { showConfirmation, showMessage } = useFeedback();
 
-  const showRecovery = useEffectEvent((result: AddPhotosResult | null) => {
+  const showRecovery = useEffectEvent((result: RecoveredPick | null) => {
     if (result === null) return;
     const isComplete = result.savedCount > 0 && result.errors.length === 0;
     showConfirmation({
       title: t('photos.interrupted.title'),
-      text: t(isComplete ? 'photos.interrupted.recovered' : 'photos.interrupted.lost'),
+      text: t(isComplete ? 'photos.interrupted.recovered' : 'photos.interrupted.lost', {
+        client: result.clientName,
+      }),
       confirmLabel: t('common.ok'),
       cancelLabel: null,
     });

@@ -8,16 +8,13 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import {
-  clampZoom,
-  scaleAroundPoint,
-  type Point,
-  type Size,
-  type Zoom,
-} from '@/lib/photos/photoZoom';
+import { clampZoom, scaleAroundPoint, type Point, type Zoom } from '@/lib/photos/photoZoom';
+import type { Size } from '@/utils/geometry';
 
 const DOUBLE_TAP_SCALE = 2.5;
 const DOUBLE_TAP_MAX_DISTANCE = 24;
+/** A smaller zoom is hard to notice, yet it would turn a swipe into a pan. */
+const MIN_RESTING_SCALE = 1.1;
 const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 
 export type SharedZoom = Record<keyof Zoom, SharedValue<number>>;
@@ -80,11 +77,16 @@ export function usePhotoZoom(photoKey: string, photoSize: Size, frame: Size): Ph
   };
 
   function createGestures(): [PinchGesture, TapGesture] {
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      'worklet';
-      const focalPoint = { x: focalX - frame.width / 2, y: focalY - frame.height / 2 };
-      setZoom(scaleAroundPoint(getZoom(), scale.get() * scaleChange, focalPoint), false);
-    });
+    const pinch = Gesture.Pinch()
+      .onChange(({ scaleChange, focalX, focalY }) => {
+        'worklet';
+        const focalPoint = { x: focalX - frame.width / 2, y: focalY - frame.height / 2 };
+        setZoom(scaleAroundPoint(getZoom(), scale.get() * scaleChange, focalPoint), false);
+      })
+      .onEnd(() => {
+        'worklet';
+        if (scale.get() < MIN_RESTING_SCALE) setZoom(NO_ZOOM, true);
+      });
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
       .maxDistance(DOUBLE_TAP_MAX_DISTANCE)

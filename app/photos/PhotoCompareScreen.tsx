@@ -4,11 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ModalScreenProps } from '@/app/navigation/routes';
 import { ChooserScreen } from '@/components/photos/ChooserScreen';
-import {
-  Comparison,
-  COMPARISON_LAYOUTS,
-  type ComparisonLayout,
-} from '@/components/photos/Comparison';
+import { Comparison } from '@/components/photos/Comparison';
 import { ComparisonCaption } from '@/components/photos/ComparisonCaption';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoGroupsGate } from '@/components/photos/PhotoGroupsGate';
@@ -18,6 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SPACING } from '@/constants/tokens';
+import { COMPARISON_LAYOUTS, type ComparisonLayout } from '@/lib/photos/comparisonLayout';
 import {
   findPairByIds,
   replacePhotoInPair,

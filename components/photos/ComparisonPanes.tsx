@@ -5,15 +5,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { ComparisonViewProps } from '@/components/photos/ComparisonSlider';
 import { PhaseTag } from '@/components/photos/PhaseTag';
 import { ZoomedPhoto } from '@/components/photos/ZoomedPhoto';
-import { RADII, SPACING } from '@/constants/tokens';
+import { RADII } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { usePhotoLabels } from '@/hooks/usePhotoLabels';
+import { PANE_GAP } from '@/lib/photos/comparisonLayout';
 import type { PhotoItem } from '@/lib/photos/photoQueries';
 
-export const PANE_GAP = SPACING.xs;
-
 const useStyles = createThemedStyles((colors) => ({
-  panes: { flexDirection: 'row', gap: PANE_GAP },
+  row: { flexDirection: 'row', gap: PANE_GAP },
+  stack: { gap: PANE_GAP },
   pane: { backgroundColor: colors.surfaceVariant, borderRadius: RADII.control, overflow: 'hidden' },
   tag: { position: 'absolute', left: 0, bottom: 0 },
 }));
@@ -43,11 +43,15 @@ function Pane({
   );
 }
 
-/** Two photos side by side. They share one zoom, so that both show the same part of the face. */
-export function ComparisonPanes({ pair, ...paneProps }: ComparisonViewProps): ReactElement {
+/** Two photos next to each other. They share one zoom, so that both show the same part of the face. */
+export function ComparisonPanes({
+  pair,
+  isStacked,
+  ...paneProps
+}: ComparisonViewProps & { isStacked: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.panes}>
+    <View style={isStacked ? styles.stack : styles.row}>
       <Pane photo={pair[0]} {...paneProps} />
       <Pane photo={pair[1]} {...paneProps} />
     </View>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { PhaseTag } from '@/components/photos/PhaseTag';
@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { PhotoAspectRatios } from '@/hooks/usePhotoAspectRatios';
 import type { PhotoZoom } from '@/hooks/usePhotoZoom';
 import type { PhotoPair } from '@/lib/photos/photoPairs';
-import type { Size } from '@/lib/photos/photoZoom';
+import { clampNumber, type Size } from '@/utils/geometry';
 
 export interface ComparisonViewProps {
   pair: PhotoPair;
@@ -82,7 +82,7 @@ export function ComparisonSlider({
     .onChange(({ x, changeX, changeY, numberOfPointers }) => {
       'worklet';
       if (numberOfPointers > 1) isDividerHeld.set(false);
-      if (isDividerHeld.get()) dividerPercent.set(clamp((x / width) * 100, 0, 100));
+      if (isDividerHeld.get()) dividerPercent.set(clampNumber((x / width) * 100, 0, 100));
       else panBy(changeX, changeY);
     })
     .onEnd(() => {
@@ -92,7 +92,7 @@ export function ComparisonSlider({
 
   function stepDivider({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? STEP_PERCENT : -STEP_PERCENT;
-    const percent = clamp(restingPercent + step, 0, 100);
+    const percent = clampNumber(restingPercent + step, 0, 100);
     dividerPercent.set(percent);
     setRestingPercent(percent);
   }

@@ -18,7 +18,8 @@ import { usePhotoLabels } from '@/hooks/usePhotoLabels';
 import { usePhotoZoom } from '@/hooks/usePhotoZoom';
 import { getSettledPageIndex } from '@/lib/photos/photoPaging';
 import type { PhotoItem } from '@/lib/photos/photoQueries';
-import { fitIntoFrame, type Size } from '@/lib/photos/photoZoom';
+import { fitIntoFrame } from '@/lib/photos/photoZoom';
+import type { Size } from '@/utils/geometry';
 
 interface PhotoPagerProps {
   photos: PhotoItem[];

@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { PALETTES } from '@/constants/palettes';
 import { BORDER_WIDTHS, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import type { Size } from '@/lib/photos/photoZoom';
+import type { Size } from '@/utils/geometry';
 
 interface PhotoStageProps {
   controls: ReactNode;
@@ -18,6 +19,8 @@ const SIDE_PANEL_WIDTH = 340;
 const useStyles = createThemedStyles((colors) => ({
   portrait: { flex: 1 },
   landscape: { flex: 1, flexDirection: 'row' },
+  // Dark in every theme, so that the surroundings do not tint the perception of skin.
+  stage: { flex: 1, backgroundColor: PALETTES.dark.background },
   photos: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   panel: { flexGrow: 0, backgroundColor: colors.surface, borderColor: colors.outlineVariant },
   bottomPanel: { maxHeight: '55%', borderTopWidth: BORDER_WIDTHS.regular },
@@ -36,7 +39,7 @@ export function PhotoStage({ controls, children }: PhotoStageProps): ReactElemen
     <View style={isLandscape ? styles.landscape : styles.portrait}>
       <View
         testID="photo-stage"
-        style={layoutStyles.fill}
+        style={styles.stage}
         onLayout={({ nativeEvent: { layout } }) =>
           setSize({ width: layout.width, height: layout.height })
         }

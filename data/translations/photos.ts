@@ -37,9 +37,8 @@ export const photos = defineTranslations({
     },
     interrupted: {
       title: 'Glowfile was closed',
-      recovered:
-        'This happened while you were adding photos. They have been saved with the client.',
-      lost: 'This happened while you were adding photos, and at least one was not saved. Please check the client’s photos and add what is missing. Your other records are safe.',
+      recovered: 'This happened while you were adding photos for {{client}}. They have been saved.',
+      lost: 'Adding photos for {{client}} was not completed. Please add the missing ones again. Your other records are safe.',
     },
     maintenanceFailed: 'Could not check the photo storage. Your photos have not been changed.',
     noVisit: 'Without a visit',
@@ -120,8 +119,8 @@ export const photos = defineTranslations({
     },
     interrupted: {
       title: 'Glowfile було закрито',
-      recovered: 'Це сталося, коли ви додавали фото. Їх збережено в картці клієнта.',
-      lost: 'Це сталося, коли ви додавали фото, і принаймні одне не збереглося. Перегляньте фото клієнта та додайте ті, яких бракує. Інші записи збережено.',
+      recovered: 'Це сталося, коли ви додавали фото до картки «{{client}}». Їх збережено.',
+      lost: 'Додавання фото до картки «{{client}}» не завершено. Додайте ще раз ті, яких бракує. Інші записи збережено.',
     },
     maintenanceFailed: 'Не вдалося перевірити сховище фото. Ваші фото не змінено.',
     noVisit: 'Без візиту',
@@ -206,8 +205,9 @@ export const photos = defineTranslations({
     },
     interrupted: {
       title: 'Aplikacja została zamknięta',
-      recovered: 'Stało się to podczas dodawania zdjęć. Zostały zapisane w karcie klienta.',
-      lost: 'Stało się to podczas dodawania zdjęć i co najmniej jedno nie zostało zapisane. Sprawdź zdjęcia klienta i dodaj brakujące. Pozostałe dane są bezpieczne.',
+      recovered:
+        'Stało się to podczas dodawania zdjęć do karty „{{client}}”. Zdjęcia zostały zapisane.',
+      lost: 'Dodawanie zdjęć do karty „{{client}}” nie zostało ukończone. Dodaj brakujące ponownie. Pozostałe dane są bezpieczne.',
     },
     maintenanceFailed:
       'Nie udało się sprawdzić pamięci zdjęć. Twoje zdjęcia nie zostały zmienione.',
@@ -292,8 +292,8 @@ export const photos = defineTranslations({
     interrupted: {
       title: 'Glowfile wurde beendet',
       recovered:
-        'Das geschah, während Sie Fotos hinzugefügt haben. Sie wurden beim Kunden gespeichert.',
-      lost: 'Das geschah, während Sie Fotos hinzugefügt haben, und mindestens eines wurde nicht gespeichert. Bitte prüfen Sie die Fotos des Kunden und ergänzen Sie fehlende. Ihre übrigen Daten sind sicher.',
+        'Das geschah, während Sie Fotos für {{client}} hinzugefügt haben. Die Fotos wurden gespeichert.',
+      lost: 'Das Hinzufügen von Fotos für {{client}} wurde nicht abgeschlossen. Bitte fügen Sie die fehlenden erneut hinzu. Ihre übrigen Daten sind sicher.',
     },
     maintenanceFailed:
       'Der Fotospeicher konnte nicht geprüft werden. Ihre Fotos wurden nicht verändert.',

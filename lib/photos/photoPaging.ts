@@ -1,3 +1,5 @@
+import { clampNumber } from '@/utils/geometry';
+
 /** A release continues for this long at its velocity, so that a short flick changes the page. */
 const FLING_DURATION_S = 0.2;
 /** The fraction of a page's width beyond which a swipe changes the page. */
@@ -18,5 +20,5 @@ export function getSettledPageIndex(release: SwipeRelease): number {
   const { pageIndex, pageCount, position, velocity } = release;
   const distance = position + velocity * FLING_DURATION_S - pageIndex;
   if (Math.abs(distance) < PAGE_CHANGE_THRESHOLD) return pageIndex;
-  return Math.min(Math.max(pageIndex + Math.sign(distance), 0), pageCount - 1);
+  return clampNumber(pageIndex + Math.sign(distance), 0, pageCount - 1);
 }

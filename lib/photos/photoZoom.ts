@@ -1,9 +1,4 @@
-// These functions run on the UI thread. A worklet is not hoisted, so each precedes its callers.
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import { clampNumber, type Size } from '@/utils/geometry';
 
 /** Relative to the centre of the frame. */
 export interface Point {
@@ -18,11 +13,6 @@ export interface Zoom extends Point {
 
 export const MAX_SCALE = 6;
 
-function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /** The largest size of `aspectRatio`, which is width over height, that fits inside `frame`. */
 export function fitIntoFrame(frame: Size, aspectRatio: number): Size {
   const width = Math.min(frame.width, frame.height * aspectRatio);
@@ -34,13 +24,17 @@ export function clampZoom(zoom: Zoom, photoSize: Size, frame: Size): Zoom {
   'worklet';
   const maxX = Math.max(0, (photoSize.width * zoom.scale - frame.width) / 2);
   const maxY = Math.max(0, (photoSize.height * zoom.scale - frame.height) / 2);
-  return { scale: zoom.scale, x: clamp(zoom.x, -maxX, maxX), y: clamp(zoom.y, -maxY, maxY) };
+  return {
+    scale: zoom.scale,
+    x: clampNumber(zoom.x, -maxX, maxX),
+    y: clampNumber(zoom.y, -maxY, maxY),
+  };
 }
 
 /** Changes the scale while the part of the photo at `focalPoint` stays there. */
 export function scaleAroundPoint(zoom: Zoom, requestedScale: number, focalPoint: Point): Zoom {
   'worklet';
-  const scale = clamp(requestedScale, 1, MAX_SCALE);
+  const scale = clampNumber(requestedScale, 1, MAX_SCALE);
   const ratio = scale / zoom.scale;
   return {
     scale,

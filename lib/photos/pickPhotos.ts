@@ -1,4 +1,6 @@
-import { deviceState } from '@/lib/database/schema';
+import { eq } from 'drizzle-orm';
+
+import { clients, deviceState } from '@/lib/database/schema';
 import { writeUnrestricted } from '@/lib/database/writes';
 import {
   addPhotos,
@@ -14,6 +16,10 @@ export type PhotoSource = 'camera' | 'gallery';
 
 export type PickPhotosResult =
   ({ outcome: 'picked' } & AddPhotosResult) | { outcome: 'cancelled' } | { outcome: 'denied' };
+
+export interface RecoveredPick extends AddPhotosResult {
+  clientName: string;
+}
 
 function setPendingDestination(
   workspace: Workspace,
@@ -33,14 +39,21 @@ async function clearPendingDestination(workspace: Workspace): Promise<void> {
   await Promise.allSettled([setPendingDestination(workspace, null)]);
 }
 
-async function loadPendingDestination(workspace: Workspace): Promise<PhotoDestination | null> {
-  const [state] = await workspace.database.orm.select().from(deviceState);
-  if (!state?.pendingPhotoClientId || !state.pendingPhotoPhase) return null;
-  return {
-    clientId: state.pendingPhotoClientId,
-    visitId: state.pendingPhotoVisitId,
-    phase: state.pendingPhotoPhase,
-  };
+async function loadPendingPick(
+  workspace: Workspace,
+): Promise<{ destination: PhotoDestination; clientName: string } | null> {
+  const [row] = await workspace.database.orm
+    .select({
+      clientId: clients.id,
+      clientName: clients.fullName,
+      visitId: deviceState.pendingPhotoVisitId,
+      phase: deviceState.pendingPhotoPhase,
+    })
+    .from(deviceState)
+    .innerJoin(clients, eq(clients.id, deviceState.pendingPhotoClientId));
+  if (!row?.phase) return null;
+  const { clientId, clientName, visitId, phase } = row;
+  return { destination: { clientId, visitId, phase }, clientName };
 }
 
 /**
@@ -71,17 +84,16 @@ export async function pickPhotos(
  * Completes a `pickPhotos` call that the end of the process interrupted. Resolves to null when
  * there was none, and with a `savedCount` of 0 when the system kept no image.
  */
-export async function recoverInterruptedPick(
-  workspace: Workspace,
-): Promise<AddPhotosResult | null> {
-  const destination = await loadPendingDestination(workspace);
-  if (destination === null) return null;
+export async function recoverInterruptedPick(workspace: Workspace): Promise<RecoveredPick | null> {
+  const pendingPick = await loadPendingPick(workspace);
+  if (pendingPick === null) return null;
+  const { destination, clientName } = pendingPick;
   try {
     const pick = await workspace.services.photoPicker.getInterruptedResult();
-    if (pick?.outcome !== 'picked') return { savedCount: 0, errors: [] };
-    return await addPhotos(workspace, destination, pick.uris);
+    if (pick?.outcome !== 'picked') return { clientName, savedCount: 0, errors: [] };
+    return { clientName, ...(await addPhotos(workspace, destination, pick.uris)) };
   } catch (error) {
-    return { savedCount: 0, errors: [error] };
+    return { clientName, savedCount: 0, errors: [error] };
   } finally {
     await clearPendingDestination(workspace);
   }
