@@ -33,24 +33,24 @@ export function useProcedureActions(): ProcedureActions {
   const unarchiveById = useWrite(unarchiveProcedure);
   const deleteById = useWrite(deleteProcedure);
 
-  async function archiveWithUndo({ id, name }: Procedure): Promise<void> {
+  async function archiveWithUndo({ id }: Procedure): Promise<void> {
     if (!(await archiveById(id)).isSaved) return;
     showMessage({
-      text: t('procedures.archived', { name }),
+      text: t('procedures.archived'),
       action: { label: t('common.undo'), onPress: () => void unarchiveById(id) },
     });
   }
 
-  async function unarchiveWithUndo({ id, name }: Procedure): Promise<void> {
+  async function unarchiveWithUndo({ id }: Procedure): Promise<void> {
     if (!(await unarchiveById(id)).isSaved) return;
     showMessage({
-      text: t('procedures.unarchived', { name }),
+      text: t('procedures.unarchived'),
       action: { label: t('common.undo'), onPress: () => void archiveById(id) },
     });
   }
 
-  async function deleteWithMessage({ id, name }: Procedure): Promise<void> {
-    if ((await deleteById(id)).isSaved) showMessage({ text: t('procedures.deleted', { name }) });
+  async function deleteWithMessage({ id }: Procedure): Promise<void> {
+    if ((await deleteById(id)).isSaved) showMessage({ text: t('procedures.deleted') });
   }
 
   function confirmDeletion(procedure: Procedure): void {

@@ -15,7 +15,7 @@ import { useFormats } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useClock';
 import { useIncomeReport } from '@/hooks/useIncome';
 import type { IncomeReport } from '@/lib/income/incomeReport';
-import { getPeriodRange, shiftPeriod, type Period } from '@/lib/income/periods';
+import { getPeriodRange, type Period } from '@/lib/income/periods';
 
 const CURRENT_WEEK: Period = { kind: 'week', offset: 0 };
 
@@ -57,7 +57,7 @@ export function IncomeScreen(): ReactElement {
             leading={
               <IncomeSummaryCard
                 report={report}
-                onShiftPeriod={(offset) => setPeriod((current) => shiftPeriod(current, offset))}
+                onShiftPeriod={(step) => setPeriod({ ...period, offset: period.offset + step })}
               />
             }
             trailing={<ReportDetails report={report} />}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ModalScreenProps } from '@/app/navigation/routes';
 import { ProcedureRow } from '@/components/procedures/ProcedureRow';
 import { ProcedureSearch } from '@/components/procedures/ProcedureSearch';
+import { IconButton } from '@/components/ui/IconButton';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { SPACING } from '@/constants/tokens';
@@ -25,7 +26,17 @@ export function ProcedurePickerScreen({
   }
 
   return (
-    <ModalScreen title={t('procedures.pickerTitle')} onClose={navigation.goBack}>
+    <ModalScreen
+      title={t('procedures.pickerTitle')}
+      onClose={navigation.goBack}
+      headerAction={
+        <IconButton
+          icon="plus"
+          accessibilityLabel={t('procedures.add')}
+          onPress={() => openNewForm()}
+        />
+      }
+    >
       <QueryView query={catalogQuery}>
         {({ active }) => (
           <ProcedureSearch

@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,7 +10,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ResponsiveColumns } from '@/components/ui/ResponsiveColumns';
 import { Text } from '@/components/ui/Text';
-import { SPACING } from '@/constants/tokens';
+import { RADII, SPACING } from '@/constants/tokens';
 
 type PrivacyTopic = 'stored' | 'location' | 'backup' | 'network';
 
@@ -20,7 +21,11 @@ const TOPIC_ICONS: Record<PrivacyTopic, IconName> = {
   network: 'cloud-off-outline',
 };
 
-const styles = StyleSheet.create({ card: { gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  appIcon: { width: 56, height: 56, borderRadius: RADII.card },
+});
 
 function PrivacyCard({ topic }: { topic: PrivacyTopic }): ReactElement {
   const { t } = useTranslation();
@@ -43,11 +48,18 @@ export function AboutScreen(): ReactElement {
     <ScrollView contentContainerStyle={layoutStyles.screenContent}>
       <DetailHeader title={t('settings.about.title')} />
       <Card variant="featured" style={styles.card}>
-        <View>
-          <Text variant="heading">{t('common.appName')}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {t('settings.about.version', { version: appConfig.expo.version })}
-          </Text>
+        <View style={styles.identity}>
+          <Image
+            source={require('@/assets/icon.png')}
+            accessibilityLabel=""
+            style={styles.appIcon}
+          />
+          <View>
+            <Text variant="heading">{t('common.appName')}</Text>
+            <Text variant="secondary" color="textSecondary">
+              {t('settings.about.version', { version: appConfig.expo.version })}
+            </Text>
+          </View>
         </View>
         <Text variant="bodyStrong">{t('settings.about.summary')}</Text>
       </Card>

@@ -6,12 +6,10 @@ import { SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  label: { flexShrink: 1 },
-  amount: { marginLeft: 'auto' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', columnGap: SPACING.sm, marginTop: 6 },
+  label: { flex: 1 },
 });
 
-/** A labelled amount, which moves under its label when both do not fit. */
 export function AmountRow({
   label,
   amountMinor,
@@ -25,7 +23,7 @@ export function AmountRow({
       <Text variant="secondary" color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      <Text variant="secondaryHeavy" isTabular style={styles.amount}>
+      <Text variant="secondaryHeavy" isTabular>
         {formatMoney(amountMinor)}
       </Text>
     </View>

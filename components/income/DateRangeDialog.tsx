@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MonthCalendar } from '@/components/calendar/MonthCalendar';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
@@ -39,14 +40,14 @@ export function DateRangeDialog({
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
-  const completedVisitRange = useCompletedVisitRange().data;
+  const allTimeQuery = useCompletedVisitRange();
   const [range, setRange] = useState(initialRange);
   const [month, setMonth] = useState(initialRange.from);
   const [isAwaitingSecondDate, setIsAwaitingSecondDate] = useState(false);
   const presets = [
     { label: t('income.thisYear'), range: getYearRange(getYear(today)) },
     { label: t('income.lastYear'), range: getYearRange(getYear(today) - 1) },
-    { label: t('income.allTime'), range: completedVisitRange },
+    { label: t('income.allTime'), range: allTimeQuery.data },
   ];
 
   function selectDate(date: LocalDate): void {
@@ -62,7 +63,7 @@ export function DateRangeDialog({
       actions={
         <>
           <Button variant="outlined" label={t('common.cancel')} onPress={onDismiss} />
-          <Button label={t('income.showRange')} onPress={() => onConfirm(range)} />
+          <Button label={t('common.ok')} onPress={() => onConfirm(range)} />
         </>
       }
     >
@@ -79,6 +80,13 @@ export function DateRangeDialog({
           />
         ))}
       </View>
+      {allTimeQuery.isError && (
+        <Notice
+          tone="error"
+          text={t('errors.loadFailedTitle')}
+          onPress={() => void allTimeQuery.refetch()}
+        />
+      )}
       <MonthCalendar
         month={month}
         onMonthChange={setMonth}

@@ -22,6 +22,8 @@ const WIDE_PLOT_HEIGHT = 240;
 /** Keeps a small non-zero total visible beside a large one. */
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 72;
+/** Above this count, a bar is too narrow for the regular outline. */
+const MAX_WIDE_BAR_COUNT = 16;
 
 const useStyles = createThemedStyles((colors) => ({
   plot: {
@@ -39,6 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 0,
     borderColor: colors.outline,
   },
+  narrowBar: { width: '72%', borderWidth: 1 },
   peakBar: { backgroundColor: colors.primary, borderColor: colors.primary },
   axis: { flexDirection: 'row', paddingTop: SPACING.xs },
 }));
@@ -73,6 +76,7 @@ export function IncomeChart({ buckets, granularity, peak }: IncomeChartProps): R
               <View
                 style={[
                   styles.bar,
+                  buckets.length > MAX_WIDE_BAR_COUNT && styles.narrowBar,
                   bucket === peak && styles.peakBar,
                   { height: getBarHeight(bucket) },
                 ]}

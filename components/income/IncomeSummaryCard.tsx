@@ -18,14 +18,14 @@ import { formatDateRange } from '@/lib/income/periods';
 
 interface IncomeSummaryCardProps {
   report: IncomeReport;
-  onShiftPeriod: (offset: -1 | 1) => void;
+  onShiftPeriod: (step: -1 | 1) => void;
 }
 
 /** The number of characters that fit the card at the full figure size on a 360 dp screen. */
 const FULL_SIZE_FIGURE_LENGTH = 9;
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, paddingTop: 0 },
+  card: { paddingTop: 0 },
   periodRow: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
   countRow: {
     flexDirection: 'row',
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  details: { gap: SPACING.xs },
+  chart: { marginTop: SPACING.md, marginBottom: SPACING.xs },
 });
 
 function getFigureStyle(text: string): TextStyle {
@@ -55,58 +55,61 @@ export function IncomeSummaryCard({ report, onShiftPeriod }: IncomeSummaryCardPr
 
   return (
     <Card variant="featured" style={styles.card}>
-      <View>
-        <View style={styles.periodRow}>
-          <IconButton
-            icon="chevron-left"
-            accessibilityLabel={t('income.previousPeriod')}
-            onPress={() => onShiftPeriod(-1)}
-          />
-          <Text
-            variant="label"
-            color="textSecondary"
-            isCentered
-            aria-live="polite"
-            style={layoutStyles.fill}
-          >
-            {formatDateRange(range, today, formats)}
-          </Text>
-          <IconButton
-            icon="chevron-right"
-            accessibilityLabel={t('income.nextPeriod')}
-            onPress={() => onShiftPeriod(1)}
-          />
-        </View>
+      <View style={styles.periodRow}>
+        <IconButton
+          icon="chevron-left"
+          accessibilityLabel={t('income.previousPeriod')}
+          onPress={() => onShiftPeriod(-1)}
+        />
         <Text
-          variant="figure"
-          role="heading"
-          aria-label={t('income.total', { amount: totalText })}
-          isTabular
-          maxFontSizeMultiplier={1}
-          style={getFigureStyle(totalText)}
+          variant="label"
+          color="textSecondary"
+          isCentered
+          aria-live="polite"
+          maxFontSizeMultiplier={1.15}
+          style={layoutStyles.fill}
         >
-          {totalText}
+          {formatDateRange(range, today, formats)}
         </Text>
-        <View style={styles.countRow}>
-          <Text variant="secondary" color="textSecondary">
-            {t('income.completedCount', { count: visitCount })}
-          </Text>
-          {visitCount > 0 && changePercent !== null && <ChangeChip changePercent={changePercent} />}
+        <IconButton
+          icon="chevron-right"
+          accessibilityLabel={t('income.nextPeriod')}
+          onPress={() => onShiftPeriod(1)}
+        />
+      </View>
+      <Text
+        variant="figure"
+        role="heading"
+        aria-label={t('income.total', { amount: totalText })}
+        isTabular
+        maxFontSizeMultiplier={1}
+        style={getFigureStyle(totalText)}
+      >
+        {totalText}
+      </Text>
+      <View style={styles.countRow}>
+        <Text variant="secondary" color="textSecondary">
+          {t('income.completedCount', { count: visitCount })}
+        </Text>
+        {visitCount > 0 && changePercent !== null && <ChangeChip changePercent={changePercent} />}
+      </View>
+      {peak && (
+        <View style={styles.chart}>
+          <IncomeChart buckets={buckets} granularity={granularity} peak={peak} />
         </View>
-      </View>
-      {peak && <IncomeChart buckets={buckets} granularity={granularity} peak={peak} />}
-      <View style={styles.details}>
-        {peak && (
-          <AmountRow
-            label={`${t(`income.peak.${granularity}`)}: ${formatBucketDate(peak.date, granularity, formats)}`}
-            amountMinor={peak.totalMinor}
-          />
-        )}
-        {averageMinor !== null && (
-          <AmountRow label={t('income.average')} amountMinor={averageMinor} />
-        )}
+      )}
+      {peak && (
+        <AmountRow
+          label={`${t(`income.peak.${granularity}`)}: ${formatBucketDate(peak.date, granularity, formats)}`}
+          amountMinor={peak.totalMinor}
+        />
+      )}
+      {averageMinor !== null && (
+        <AmountRow label={t('income.average')} amountMinor={averageMinor} />
+      )}
+      {previousTotalMinor > 0 && (
         <AmountRow label={t('income.previousPeriod')} amountMinor={previousTotalMinor} />
-      </View>
+      )}
     </Card>
   );
 }

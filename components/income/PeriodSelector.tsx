@@ -29,7 +29,7 @@ export function PeriodSelector({ period, range, onChange }: PeriodSelectorProps)
 
   function selectCustomRange(customRange: DateRange): void {
     setIsDialogOpen(false);
-    onChange({ kind: 'custom', range: customRange });
+    onChange({ kind: 'custom', offset: 0, range: customRange });
   }
 
   return (

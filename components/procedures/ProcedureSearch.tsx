@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ProcedureList } from '@/components/procedures/ProcedureList';
 import { Button } from '@/components/ui/Button';
@@ -43,17 +43,21 @@ export function ProcedureSearch({
       {matches.length > 0 ? (
         <ProcedureList {...listProps} procedures={matches} />
       ) : (
-        <EmptyState
-          icon="magnify"
-          title={t('procedures.noResultsTitle')}
-          text={t('procedures.noResultsText')}
-        >
-          <Button
-            icon="plus"
-            label={t('procedures.addSearched')}
-            onPress={() => onAdd(cleanLine(query))}
-          />
-        </EmptyState>
+        // Inline at the top, so that the keyboard does not cover the button.
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <EmptyState
+            isInline
+            icon="magnify"
+            title={t('procedures.noResultsTitle')}
+            text={t('procedures.noResultsText')}
+          >
+            <Button
+              icon="plus"
+              label={t('procedures.addSearched')}
+              onPress={() => onAdd(cleanLine(query))}
+            />
+          </EmptyState>
+        </ScrollView>
       )}
     </>
   );

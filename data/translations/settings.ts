@@ -40,7 +40,7 @@ export const settings = defineTranslations({
     data: 'Ваші дані',
     importClients: 'Імпорт клієнтів',
     about: {
-      title: 'Про застосунок і дані',
+      title: 'Дані та приватність',
       version: 'Версія {{version}}',
       summary: 'Ваші записи залишаються на цьому пристрої. Без акаунта, сервера та стеження.',
       storedTitle: 'Що зберігається',

@@ -13,9 +13,10 @@ import {
 export const PERIOD_KINDS = ['day', 'week', 'month', 'custom'] as const;
 export type PeriodKind = (typeof PERIOD_KINDS)[number];
 
-/** `offset` counts periods from the one that contains today, so a period follows the clock. */
+/** `offset` counts periods from `range`, or from the one that contains today, following the clock. */
 export type Period =
-  { kind: Exclude<PeriodKind, 'custom'>; offset: number } | { kind: 'custom'; range: DateRange };
+  | { kind: Exclude<PeriodKind, 'custom'>; offset: number }
+  | { kind: 'custom'; offset: number; range: DateRange };
 
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
@@ -59,12 +60,6 @@ export function shiftRange(range: DateRange, offset: number): DateRange {
   return { from: addLocalDays(from, dayCount), to: addLocalDays(to, dayCount) };
 }
 
-export function shiftPeriod(period: Period, offset: number): Period {
-  return period.kind === 'custom'
-    ? { ...period, range: shiftRange(period.range, offset) }
-    : { ...period, offset: period.offset + offset };
-}
-
 export function getPeriodRange(
   period: Period,
   today: LocalDate,
@@ -78,7 +73,7 @@ export function getPeriodRange(
     case 'month':
       return shiftRange(getMonthRange(today), period.offset);
     case 'custom':
-      return period.range;
+      return shiftRange(period.range, period.offset);
   }
 }
 
@@ -95,5 +90,6 @@ export function formatDateRange(
   const isInCurrentYear = getYear(from) === getYear(today) && getYear(to) === getYear(today);
   if (from === to) return formatDate(from, isInCurrentYear ? 'weekdayDayMonth' : 'medium');
   const style = isInCurrentYear ? 'dayMonth' : 'medium';
-  return `${formatDate(from, style)} – ${formatDate(to, style)}`;
+  // No-break spaces let a long range wrap only at the dash.
+  return [from, to].map((date) => formatDate(date, style).replace(/ /g, '\u00A0')).join(' – ');
 }
