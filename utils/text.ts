@@ -1,5 +1,7 @@
 /** Direction marks, zero-width spaces, soft hyphens and NUL, which arrive with pasted text. */
 const INVISIBLE_CHARACTERS = /[\u0000\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+/** Anything but precomposed Latin and Cyrillic text. On Android, `normalize` is a call into Java. */
+const NEEDS_CLEANING = /[^\n -~\u00C0-\u017F\u0400-\u045F]/;
 const APOSTROPHES = /['’‘ʼ`´]/g;
 /** Letters that NFD does not decompose. */
 const LETTER_FOLDS: Record<string, string> = {
@@ -15,6 +17,7 @@ const LETTER_FOLDS: Record<string, string> = {
 
 /** Cleans multi-line input: NFC, LF line endings, no invisible characters, trimmed. */
 export function cleanText(text: string): string {
+  if (!NEEDS_CLEANING.test(text)) return text.trim();
   return text.replace(INVISIBLE_CHARACTERS, '').normalize('NFC').replace(/\r\n?/g, '\n').trim();
 }
 

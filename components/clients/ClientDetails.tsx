@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 import type { Client } from '@/lib/database/schema';
 import { toLocalDate } from '@/utils/localDate';
+
+// Two columns where the pane is wide enough for them.
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  field: { flexGrow: 1, flexBasis: '45%', minWidth: 260 },
+});
 
 /** The fields that the allergy panel does not show. Values are selectable, for copying. */
 export function ClientDetails({ client }: { client: Client }): ReactElement {
@@ -30,9 +36,9 @@ export function ClientDetails({ client }: { client: Client }): ReactElement {
     },
   ];
   return (
-    <Card style={layoutStyles.stack}>
+    <Card style={styles.card}>
       {fields.map(({ label, value }) => (
-        <View key={label}>
+        <View key={label} style={styles.field}>
           <Text variant="label" color="textSecondary">
             {label}
           </Text>

@@ -101,7 +101,6 @@ export function ClientListPane({
             variant="outlined"
             size="compact"
             label={t('clients.importShort')}
-            accessibilityLabel={t('clients.import')}
             onPress={openImport}
           />
         </SectionTitle>

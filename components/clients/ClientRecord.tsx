@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AllergyPanel } from '@/components/clients/AllergyPanel';
 import { ClientDetails } from '@/components/clients/ClientDetails';
+import { ClientHeader } from '@/components/clients/ClientHeader';
 import { HistoryRow } from '@/components/clients/HistoryRow';
-import { RecordList } from '@/components/clients/RecordList';
 import { useRecordDateFormatter } from '@/components/clients/useRecordDateFormatter';
+import { useRetainedScroll } from '@/components/clients/useRetainedScroll';
 import { AddClientPhotoButton } from '@/components/photos/AddClientPhotoButton';
 import { ClientPhotoList } from '@/components/photos/ClientPhotoList';
 import { Button } from '@/components/ui/Button';
@@ -27,6 +29,7 @@ const TABS = ['history', 'photos', 'details'] as const;
 type Tab = (typeof TABS)[number];
 
 const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.md },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
 });
@@ -49,7 +52,7 @@ function VisitStats({ totals }: Pick<ClientOverview, 'totals'>): ReactElement {
   );
 }
 
-/** The scrolling part of Client detail: allergies, totals, actions and the three tabs. */
+/** Client detail. Its header scrolls with the content of the selected tab. */
 export function ClientRecord({
   client,
   totals,
@@ -60,6 +63,12 @@ export function ClientRecord({
   const guardWrite = useWriteGuard();
   const openDetail = useOpenDetail();
   const [tab, setTab] = useState<Tab>('history');
+  const { scrollProps, retainOffset } = useRetainedScroll();
+
+  function selectTab(selectedTab: Tab): void {
+    retainOffset();
+    setTab(selectedTab);
+  }
 
   function openVisit(visitId: string): void {
     openDetail({ name: 'VisitCard', params: { visitId } });
@@ -71,6 +80,7 @@ export function ClientRecord({
 
   const header = (
     <View style={styles.header}>
+      <ClientHeader client={client} totals={totals} />
       <AllergyPanel allergies={client.allergies} contraindications={client.contraindications} />
       <VisitStats totals={totals} />
       <View style={styles.actions}>
@@ -86,11 +96,12 @@ export function ClientRecord({
         accessibilityLabel={t('clients.detail.title')}
         options={TABS.map((value) => ({ value, label: t(`clients.detail.tab.${value}`) }))}
         value={tab}
-        onChange={setTab}
+        onChange={selectTab}
       />
     </View>
   );
-  if (tab === 'photos') return <ClientPhotoList clientId={client.id} header={header} />;
+  if (tab === 'photos')
+    return <ClientPhotoList clientId={client.id} header={header} scrollProps={scrollProps} />;
 
   const historyState = (
     <QueryView query={historyQuery} isInline>
@@ -107,15 +118,18 @@ export function ClientRecord({
     </QueryView>
   );
 
-  // History and Details share one list, so switching between them keeps the scroll position.
   const isHistory = tab === 'history';
   return (
-    <RecordList
+    <FlashList
+      {...scrollProps}
       data={isHistory ? historyQuery.data : []}
       keyExtractor={(visit) => visit.id}
       renderItem={({ item }) => <HistoryRow visit={item} onPress={openVisit} />}
       onEndReached={isHistory ? historyQuery.loadNextPage : undefined}
-      topPadding={SPACING.md}
+      onEndReachedThreshold={2}
+      // The default would keep a visit that is added at the top out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={isHistory ? historyState : <ClientDetails client={client} />}
     />

@@ -97,7 +97,7 @@ export function ClientSearchList({ searchText, onAddClient }: ClientSearchListPr
               onEndReached={clientQuery.loadNextPage}
               scrollResetKey={searchText}
               bottomPadding={FAB_CLEARANCE}
-              ListEmptyComponent={noResults}
+              ListEmptyComponent={searchText === '' ? null : noResults}
             />
           )}
         </QueryView>

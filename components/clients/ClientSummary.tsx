@@ -35,7 +35,7 @@ export function ClientSummary({ client, remark }: ClientSummaryProps): ReactElem
   const badgeLabel = getBadgeLabel(client, t);
   return (
     <>
-      <View aria-hidden style={styles.tile}>
+      <View aria-hidden testID="client-initials" style={styles.tile}>
         <Text variant="bodyHeavy" color="primary" maxFontSizeMultiplier={1.15}>
           {getInitials(client.fullName)}
         </Text>

@@ -25,9 +25,10 @@ export function NewClientRow({
   const rowStyles = useRowStyles();
   const { t } = useTranslation();
   const label = t('clients.form.newTitle');
+  const prefill = searchText.trim();
   return (
     <TouchableCard
-      aria-label={label}
+      aria-label={prefill === '' ? label : `${label}: ${prefill}`}
       onPress={onPress}
       style={[rowStyles.row, rowStyles.spaced, styles.card]}
     >
@@ -38,9 +39,9 @@ export function NewClientRow({
         <Text variant="button" color="primary">
           {label}
         </Text>
-        {searchText.trim() !== '' && (
+        {prefill !== '' && (
           <Text variant="secondary" color="textSecondary">
-            {searchText}
+            {prefill}
           </Text>
         )}
       </View>

@@ -6,14 +6,12 @@ import { SPACING } from '@/constants/tokens';
 interface RecordListProps<Item> extends FlashListProps<Item> {
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
-  topPadding?: number;
   bottomPadding?: number;
 }
 
-/** A virtualised list with the screen's side padding, for use under a search box or a header. */
+/** A virtualised list with the screen's side padding, for use under the search box. */
 export function RecordList<Item>({
   scrollResetKey,
-  topPadding = 0,
   bottomPadding = SPACING.lg,
   ...listProps
 }: RecordListProps<Item>): ReactElement {
@@ -32,7 +30,6 @@ export function RecordList<Item>({
       onEndReachedThreshold={2}
       contentContainerStyle={{
         paddingHorizontal: SPACING.lg,
-        paddingTop: topPadding,
         paddingBottom: bottomPadding,
       }}
       {...listProps}

@@ -83,3 +83,17 @@ test('client picker', async ({ app, capture }) => {
   await app.fill(t('clients.picker.search'), 'Barbara');
   await capture('client-picker-no-results');
 });
+
+test('client deleted in another section', async ({ app, capture }) => {
+  const { t } = app;
+  await app.open('demo');
+  await app.press(/^\d.*, Anna Schneider/);
+  await app.press(/^Anna Schneider/, 'link');
+  await app.openSection('Clients');
+  await app.press(/^Anna Schneider/);
+  await app.press(t('common.moreActions'));
+  await app.press(t('clients.delete.action'), 'menuitem');
+  await app.press(t('common.delete'));
+  await app.openSection('Schedule');
+  await capture('client-deleted');
+});
