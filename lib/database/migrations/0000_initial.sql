@@ -162,6 +162,6 @@ CREATE INDEX `visits_start` ON `visits` (`start_at`);--> statement-breakpoint
 CREATE INDEX `visits_status_start` ON `visits` (`status`,`start_at`);--> statement-breakpoint
 CREATE INDEX `visits_client_start` ON `visits` (`client_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `visits_client_status_start` ON `visits` (`client_id`,`status`,`start_at`);--> statement-breakpoint
-CREATE INDEX `visits_procedure` ON `visits` (`procedure_id`);--> statement-breakpoint
+CREATE INDEX `visits_procedure_start` ON `visits` (`procedure_id`,`start_at`);--> statement-breakpoint
 CREATE INDEX `visits_reminder_start` ON `visits` (`reminder_offset_min`,`status`,`start_at`);--> statement-breakpoint
 CREATE INDEX `visits_notification` ON `visits` (`notification_id`) WHERE "visits"."notification_id" is not null;

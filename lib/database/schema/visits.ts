@@ -34,7 +34,7 @@ export const visits = sqliteTable(
     index('visits_status_start').on(table.status, table.startAt),
     index('visits_client_start').on(table.clientId, table.startAt),
     index('visits_client_status_start').on(table.clientId, table.status, table.startAt),
-    index('visits_procedure').on(table.procedureId),
+    index('visits_procedure_start').on(table.procedureId, table.startAt),
     index('visits_reminder_start').on(table.reminderOffsetMin, table.status, table.startAt),
     index('visits_notification')
       .on(table.notificationId)
