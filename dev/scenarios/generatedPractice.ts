@@ -38,6 +38,9 @@ const SURNAME_STEMS =
 const SURNAME_ENDINGS = 'ak alska cik der dt ler er mann nyk ar ur ora ter en ińska chuk'.split(
   ' ',
 );
+/** A lot that some forty visits of either size used. */
+export const RECENT_LOT_NUMBER = 'LOT-1002';
+
 const UPCOMING_DAYS = 21;
 const PROCEDURE_COUNT = 20;
 const VISITS_PER_LOT = 200;
@@ -115,6 +118,12 @@ export async function buildGeneratedPractice(
     );
     return visit;
   });
+  builder.addVisit(
+    getItem(clientIds, 0),
+    0,
+    joinDateAndTime(addLocalDays(builder.today, -2), '07:00'),
+    { status: 'planned' },
+  );
   for (let photoIndex = 0; photoIndex < size.photoCount; photoIndex += 1) {
     const visit = getItem(history, Math.floor(photoIndex / 4));
     await builder.addPhoto(
@@ -124,4 +133,14 @@ export async function buildGeneratedPractice(
       photoBytes.slice(),
     );
   }
+}
+
+/** A client list as a spreadsheet saves it, for timing the import. */
+export function generateClientCsv(rowCount: number, seed: number): string {
+  const random = createRandom(seed);
+  const rows = Array.from({ length: rowCount }, () => {
+    const { fullName, phone, email, birthDate, allergies } = generateClientInput(random);
+    return [fullName, phone, email, birthDate, allergies?.[0]?.substance].join(',');
+  });
+  return ['Name,Phone,Email,Date of Birth,Allergies', ...rows].join('\r\n');
 }

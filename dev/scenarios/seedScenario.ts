@@ -22,7 +22,7 @@ export interface Scenario {
   buildRecords?: (builder: RecordBuilder, seed: number) => Promise<void>;
 }
 
-const SUBSCRIBER = { trialAgeDays: 200, isSubscribed: true };
+export const SUBSCRIBER = { trialAgeDays: 200, isSubscribed: true };
 
 async function buildTrialPractice(builder: RecordBuilder): Promise<void> {
   const clientIds = await builder.addClients(
