@@ -11,6 +11,8 @@ export const CONTROL_HEIGHT = 48;
 export const FAB_SIZE = 60;
 /** Bottom padding that lets the last row of a list scroll clear of the floating button. */
 export const FAB_CLEARANCE = FAB_SIZE + SPACING.xxl + SPACING.sm;
+/** As `FAB_CLEARANCE`, and also clear of a snackbar. */
+export const SNACKBAR_CLEARANCE = FAB_CLEARANCE + SPACING.xxxl;
 
 /** Window width from which the app shows the rail and two panes. */
 export const WIDE_LAYOUT_MIN_WIDTH = 840;

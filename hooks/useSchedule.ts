@@ -7,11 +7,13 @@ import {
   findOverlappingVisits,
   loadDayVisits,
   loadOverdueVisits,
+  loadUpcomingVisit,
   type OverdueFilter,
   type ScheduledVisit,
 } from '@/lib/schedule/scheduleQueries';
+import type { VisitDetails } from '@/lib/visits/visitDetails';
 import type { TimeSlot } from '@/lib/visits/visitTimes';
-import type { DateRange, LocalDate } from '@/utils/localDate';
+import type { DateRange, LocalDate, LocalDateTime } from '@/utils/localDate';
 
 export interface ScheduleDay {
   date: LocalDate;
@@ -44,6 +46,15 @@ export function useOverlappingVisits(
     queryKey: ['overlappingVisits', slot, excludedVisitId],
     topics: ['visits', 'clients'],
     load: (workspace) => findOverlappingVisits(workspace, slot, excludedVisitId),
+    keepsPreviousData: true,
+  });
+}
+
+export function useUpcomingVisit(now: LocalDateTime): UseQueryResult<VisitDetails | null> {
+  return useWorkspaceQuery({
+    queryKey: ['upcomingVisit', now],
+    topics: ['visits', 'clients', 'procedures'],
+    load: (workspace) => loadUpcomingVisit(workspace, now),
     keepsPreviousData: true,
   });
 }

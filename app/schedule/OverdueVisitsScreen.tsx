@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
-import { FAB_CLEARANCE, SPACING } from '@/constants/tokens';
+import { SNACKBAR_CLEARANCE, SPACING } from '@/constants/tokens';
 import { useOpenDetail } from '@/contexts/DetailNavigationContext';
 import { useFormats } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useClock';
@@ -24,8 +24,7 @@ const PAGE_SIZE = 50;
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  // The last row scrolls clear of the Undo snackbar.
-  list: { paddingHorizontal: SPACING.lg, paddingBottom: FAB_CLEARANCE + SPACING.xxxl },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SNACKBAR_CLEARANCE },
   item: { gap: SPACING.sm, paddingTop: SPACING.md },
 });
 

@@ -1,39 +1,38 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { CalendarWithVisits } from '@/components/schedule/CalendarWithVisits';
 import { UpcomingVisitCard } from '@/components/schedule/UpcomingVisitCard';
 import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { useCurrentMinute } from '@/hooks/useClock';
-import { useScheduleDay } from '@/hooks/useSchedule';
-import { useVisitDetails } from '@/hooks/useVisits';
-import { findNextVisit } from '@/lib/schedule/agenda';
-import { getDatePart, getMonthRange, type LocalDate } from '@/utils/localDate';
+import { useUpcomingVisit } from '@/hooks/useSchedule';
+import { getMonthRange, type LocalDate } from '@/utils/localDate';
 
-function UpcomingVisit({ visitId, heading }: { visitId: string; heading: string }): ReactElement {
-  const detailsQuery = useVisitDetails(visitId);
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+
+function UpcomingVisit(): ReactElement {
+  const { t } = useTranslation();
+  const upcomingQuery = useUpcomingVisit(useCurrentMinute());
   return (
-    <QueryView query={detailsQuery} isInline>
-      {(details) => details && <UpcomingVisitCard heading={heading} details={details} />}
+    <QueryView query={upcomingQuery} isInline>
+      {(details) =>
+        details ? (
+          <UpcomingVisitCard details={details} />
+        ) : (
+          <EmptyState
+            isInline
+            icon="account-clock"
+            title={t('schedule.noUpcomingTitle')}
+            text={t('schedule.noUpcomingText')}
+          />
+        )
+      }
     </QueryView>
   );
-}
-
-/** The list pane shows the loading and error states of the same query. */
-function DayPreview({ date }: { date: LocalDate }): ReactNode {
-  const { t } = useTranslation();
-  const now = useCurrentMinute();
-  const day = useScheduleDay(date).data;
-  if (!day || day.visits.length === 0) return null;
-
-  const nextVisit = findNextVisit(day.visits, now);
-  if (!nextVisit) return <Notice tone="primary" text={t('schedule.overviewHint')} />;
-  const heading = t(day.date === getDatePart(now) ? 'schedule.nextVisit' : 'schedule.firstVisit');
-  return <UpcomingVisit visitId={nextVisit.id} heading={heading} />;
 }
 
 /** Fills the detail pane of the wide layout while no visit is open. */
@@ -45,7 +44,7 @@ export function ScheduleOverviewScreen({
   onSelectDate: (date: LocalDate) => void;
 }): ReactElement {
   return (
-    <ScrollView contentContainerStyle={layoutStyles.screenContent}>
+    <ScrollView contentContainerStyle={[layoutStyles.screenContent, styles.content]}>
       <Card>
         <CalendarWithVisits
           key={getMonthRange(selectedDate).from}
@@ -53,7 +52,7 @@ export function ScheduleOverviewScreen({
           onSelect={onSelectDate}
         />
       </Card>
-      <DayPreview date={selectedDate} />
+      <UpcomingVisit />
     </ScrollView>
   );
 }

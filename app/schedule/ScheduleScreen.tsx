@@ -23,6 +23,7 @@ function SelectedDay({ selectedDate, revealedVisitId }: SelectedDayProps): React
     <QueryView query={dayQuery}>
       {(day) => (
         <DayAgenda
+          key={day.date}
           day={day}
           revealedVisitId={revealedVisitId}
           notices={day.date === today && <TodayNotices today={today} />}

@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { FreeGapRow } from '@/components/schedule/FreeGapRow';
 import { VisitRow } from '@/components/schedule/VisitRow';
@@ -12,9 +12,9 @@ import { getDatePart, type LocalDateTime } from '@/utils/localDate';
 
 interface AgendaRowsProps {
   day: ScheduleDay;
-  revealedVisitId: string | undefined;
-  /** Receives the position, in the parent, of the row of `revealedVisitId`. */
-  onRevealedRowLayout: (y: number) => void;
+  targetVisitId: string | undefined;
+  /** Receives the layout, in the parent, of the row of `targetVisitId`. */
+  onTargetRowLayout: (event: LayoutChangeEvent) => void;
   /** Must be stable. */
   onBookGap: (startAt: LocalDateTime) => void;
 }
@@ -22,8 +22,8 @@ interface AgendaRowsProps {
 /** A day's visits and free gaps. The parent spaces the rows. */
 export function AgendaRows({
   day,
-  revealedVisitId,
-  onRevealedRowLayout,
+  targetVisitId,
+  onTargetRowLayout,
   onBookGap,
 }: AgendaRowsProps): ReactElement[] {
   const now = useCurrentMinute();
@@ -52,9 +52,9 @@ export function AgendaRows({
         onCycleStatus={cycleStatus}
       />
     );
-    if (visit.id !== revealedVisitId) return row;
+    if (visit.id !== targetVisitId) return row;
     return (
-      <View key={visit.id} onLayout={(event) => onRevealedRowLayout(event.nativeEvent.layout.y)}>
+      <View key={visit.id} onLayout={onTargetRowLayout}>
         {row}
       </View>
     );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AccessBanner } from '@/components/access/AccessBanner';
 import { AgendaRows } from '@/components/schedule/AgendaRows';
@@ -10,38 +10,55 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Fab } from '@/components/ui/Fab';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { FAB_CLEARANCE, FAB_SIZE, SPACING } from '@/constants/tokens';
+import {
+  BORDER_WIDTHS,
+  FAB_CLEARANCE,
+  FAB_SIZE,
+  SNACKBAR_CLEARANCE,
+  SPACING,
+} from '@/constants/tokens';
 import { useServices } from '@/contexts/ServicesContext';
+import { createThemedStyles } from '@/contexts/ThemeContext';
+import { useAccess } from '@/hooks/useAccess';
 import type { ScheduleDay } from '@/hooks/useSchedule';
+import { useScrollToRow } from '@/hooks/useScrollToRow';
 import { useWriteGuard } from '@/hooks/useWrite';
-import { suggestStartAt } from '@/lib/schedule/agenda';
+import { findNextVisit, suggestStartAt } from '@/lib/schedule/agenda';
 import { getDatePart, getTimePart, toLocalDateTime, type LocalDateTime } from '@/utils/localDate';
 
 interface DayAgendaProps {
   day: ScheduleDay;
-  /** The list scrolls to this visit once. */
+  /** The list scrolls to this visit. By default it scrolls to the next one. */
   revealedVisitId: string | undefined;
   notices: ReactNode;
 }
 
-/** How much of the list, in dp, stays visible above a revealed row. */
-const REVEAL_MARGIN = 200;
-
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, paddingTop: SPACING.sm },
-  contentAboveFab: { paddingBottom: FAB_CLEARANCE },
-  // The gap before an empty last child is the bottom margin. Without a banner there is none.
-  footer: { gap: SPACING.lg, paddingHorizontal: SPACING.lg },
-  footerBesideFab: { paddingRight: FAB_SIZE + SPACING.xxl },
-});
+  contentAboveFab: { paddingBottom: SNACKBAR_CLEARANCE },
+  footer: { padding: SPACING.lg, paddingTop: SPACING.md },
+  footerBesideFab: {
+    justifyContent: 'center',
+    minHeight: FAB_CLEARANCE - SPACING.xs,
+    paddingRight: FAB_SIZE + SPACING.xxl,
+    borderTopWidth: BORDER_WIDTHS.regular,
+    borderTopColor: colors.outlineVariant,
+  },
+}));
 
+/** One day's list. Give it the date as its key, so that each day starts at its own position. */
 export function DayAgenda({ day, revealedVisitId, notices }: DayAgendaProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clock } = useServices();
   const guardWrite = useWriteGuard();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const lastRevealedIdRef = useRef<string>(undefined);
+  const accessMode = useAccess()?.mode;
+  const [initialNextVisit] = useState(() =>
+    findNextVisit(day.visits, toLocalDateTime(clock.getNow())),
+  );
+  const targetVisitId = revealedVisitId ?? initialNextVisit?.id;
+  const { scrollViewRef, handleViewportLayout, handleRowLayout } = useScrollToRow(targetVisitId);
   const hasVisits = day.visits.length > 0;
 
   const bookVisit = useCallback(
@@ -59,17 +76,11 @@ export function DayAgenda({ day, revealedVisitId, notices }: DayAgendaProps): Re
     bookVisit(suggestStartAt(day.date, day.visits, toLocalDateTime(clock.getNow())));
   }
 
-  function scrollToRevealedRow(y: number): void {
-    if (lastRevealedIdRef.current === revealedVisitId) return;
-    lastRevealedIdRef.current = revealedVisitId;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, y - REVEAL_MARGIN) });
-  }
-
   return (
     <View style={layoutStyles.fill}>
       <ScrollView
-        key={day.date}
         ref={scrollViewRef}
+        onLayout={handleViewportLayout}
         contentContainerStyle={[
           layoutStyles.screenContent,
           styles.content,
@@ -82,8 +93,8 @@ export function DayAgenda({ day, revealedVisitId, notices }: DayAgendaProps): Re
             <DaySummary day={day} />
             <AgendaRows
               day={day}
-              revealedVisitId={revealedVisitId}
-              onRevealedRowLayout={scrollToRevealedRow}
+              targetVisitId={targetVisitId}
+              onTargetRowLayout={handleRowLayout}
               onBookGap={bookVisit}
             />
           </>
@@ -97,10 +108,11 @@ export function DayAgenda({ day, revealedVisitId, notices }: DayAgendaProps): Re
           </EmptyState>
         )}
       </ScrollView>
-      <View style={[styles.footer, hasVisits && styles.footerBesideFab]}>
-        <AccessBanner />
-        <View />
-      </View>
+      {(accessMode === 'trial' || accessMode === 'readOnly') && (
+        <View style={[styles.footer, hasVisits && styles.footerBesideFab]}>
+          <AccessBanner />
+        </View>
+      )}
       {hasVisits && <Fab accessibilityLabel={t('schedule.addVisit')} onPress={bookSuggestedTime} />}
     </View>
   );

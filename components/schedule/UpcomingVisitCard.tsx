@@ -9,8 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/tokens';
 import { useOpenDetail } from '@/contexts/DetailNavigationContext';
 import { useFormats } from '@/contexts/LocaleContext';
+import { useToday } from '@/hooks/useClock';
 import type { VisitDetails } from '@/lib/visits/visitDetails';
-import { formatTimeSlot } from '@/lib/visits/visitTimes';
+import { formatTimeSlot, formatVisitDate } from '@/lib/visits/visitTimes';
+import { getDatePart } from '@/utils/localDate';
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },
@@ -19,22 +21,22 @@ const styles = StyleSheet.create({
 });
 
 /** What to know before the client arrives. */
-export function UpcomingVisitCard({
-  heading,
-  details: { visit, client },
-}: {
-  heading: string;
-  details: VisitDetails;
-}): ReactElement {
+export function UpcomingVisitCard({ details }: { details: VisitDetails }): ReactElement {
+  const { visit, client } = details;
   const { t } = useTranslation();
   const formats = useFormats();
   const openDetail = useOpenDetail();
+  const today = useToday();
+  const dateText =
+    getDatePart(visit.startAt) === today
+      ? t('common.today')
+      : formatVisitDate(formats, visit.startAt, today);
   return (
     <Card variant="featured" style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text variant="label" color="primary" role="heading">
-            {heading}
+            {t('schedule.nextVisit')} · {dateText}
           </Text>
           <Text variant="name">{client.fullName}</Text>
           <Text color="textSecondary">

@@ -34,6 +34,7 @@ export function BookAgainButton({
   return (
     <Button
       variant={visit.status === 'planned' ? 'outlined' : 'primary'}
+      size="compact"
       icon="calendar-refresh"
       label={t('visits.bookAgain')}
       onPress={() => guardWrite(openForm)}

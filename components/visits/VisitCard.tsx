@@ -1,36 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { VisitFaceMaps } from '@/components/faceMaps/VisitFaceMaps';
 import { VisitPhotoStrip } from '@/components/photos/VisitPhotoStrip';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Notice } from '@/components/ui/Notice';
 import { BookAgainButton } from '@/components/visits/BookAgainButton';
+import { VisitFacts } from '@/components/visits/VisitFacts';
 import { VisitHeader } from '@/components/visits/VisitHeader';
 import { VisitNoteCard } from '@/components/visits/VisitNoteCard';
 import { VisitSummary } from '@/components/visits/VisitSummary';
-import { BORDER_WIDTHS, SPACING } from '@/constants/tokens';
-import { createThemedStyles } from '@/contexts/ThemeContext';
+import { SPACING } from '@/constants/tokens';
 import { useVisitNotes } from '@/hooks/useVisitNotes';
 import { useWriteGuard } from '@/hooks/useWrite';
 import type { VisitDetails } from '@/lib/visits/visitDetails';
-import { isOnBirthday } from '@/lib/visits/visitTimes';
 
 const TWO_COLUMN_MIN_WIDTH = 600;
 /** Space between the note being typed and the keyboard, for its error. */
 const KEYBOARD_CLEARANCE = 72;
 
-const useStyles = createThemedStyles((colors) => ({
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderTopWidth: BORDER_WIDTHS.regular,
-    borderTopColor: colors.outlineVariant,
+const styles = StyleSheet.create({
+  factsRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
   },
-}));
+});
 
 export function VisitCard({
   details,
@@ -40,7 +39,6 @@ export function VisitCard({
   paneWidth: number;
 }): ReactElement {
   const { visit, client } = details;
-  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
@@ -55,34 +53,30 @@ export function VisitCard({
   }
 
   return (
-    <>
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layoutStyles.screenContent}
-        style={layoutStyles.fill}
-      >
-        <VisitHeader details={details} isWide={isWide} onEdit={openForm} />
-        <VisitSummary details={details} columnWidth={columnWidth} />
-        {isOnBirthday(visit.startAt, client.birthDate) && (
-          <Notice tone="primary" icon="cake-variant" text={t('visits.birthday')} />
-        )}
-        <VisitFaceMaps visitId={visit.id} />
-        <View style={isWide ? layoutStyles.columns : layoutStyles.stack}>
-          {(['noteBefore', 'noteAfter'] as const).map((field) => (
-            <View key={field} style={isWide && layoutStyles.fill}>
-              <VisitNoteCard label={t(`visits.${field}`)} draft={notes[field]} />
-            </View>
-          ))}
-        </View>
-        {/* Android may end the app while the camera is open, so the notes are saved first. */}
-        <View onTouchStart={notes.autosave}>
-          <VisitPhotoStrip clientId={client.id} visitId={visit.id} />
-        </View>
-      </KeyboardAwareScrollView>
-      <View style={styles.footer}>
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={layoutStyles.screenContent}
+      style={layoutStyles.fill}
+    >
+      <VisitHeader details={details} isWide={isWide} onEdit={openForm} />
+      <VisitSummary details={details} columnWidth={columnWidth} />
+      <View style={styles.factsRow}>
+        <VisitFacts details={details} />
         <BookAgainButton details={details} />
       </View>
-    </>
+      <VisitFaceMaps visitId={visit.id} />
+      <View style={isWide ? layoutStyles.columns : layoutStyles.stack}>
+        {(['noteBefore', 'noteAfter'] as const).map((field) => (
+          <View key={field} style={isWide && layoutStyles.fill}>
+            <VisitNoteCard label={t(`visits.${field}`)} draft={notes[field]} />
+          </View>
+        ))}
+      </View>
+      {/* Android may end the app while the camera is open, so the notes are saved first. */}
+      <View onTouchStart={notes.autosave}>
+        <VisitPhotoStrip clientId={client.id} visitId={visit.id} />
+      </View>
+    </KeyboardAwareScrollView>
   );
 }

@@ -56,16 +56,12 @@ export function VisitHeader({ details, isWide, onEdit }: VisitHeaderProps): Reac
     });
   }
 
-  const subtitle =
-    visit.status === 'planned' && visit.reminderOffsetMin !== null
-      ? t('visits.subtitleWithReminder', {
-          procedure: visit.procedureNameSnapshot,
-          offset: t(`common.reminderLong.${visit.reminderOffsetMin}`),
-        })
-      : visit.procedureNameSnapshot;
-
   return (
-    <DetailHeader title={client.fullName} subtitle={subtitle} onTitlePress={openClient}>
+    <DetailHeader
+      title={client.fullName}
+      subtitle={visit.procedureNameSnapshot}
+      onTitlePress={openClient}
+    >
       <IconButton
         icon="pencil"
         isOutlined={isWide}

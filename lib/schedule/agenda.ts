@@ -24,7 +24,7 @@ export interface Takings {
 }
 
 const MIN_GAP_MIN = 30;
-/** The rest of the day is offered for booking only before this time. */
+/** The rest of the day is offered before this time, or before a later cancelled visit. */
 const END_OF_WORKING_DAY = '20:00';
 
 const NEXT_STATUSES: Record<VisitStatus, VisitStatus> = {
@@ -41,27 +41,42 @@ function getLater(first: LocalDateTime, second: LocalDateTime): LocalDateTime {
   return first > second ? first : second;
 }
 
+function hasRoomBefore(visit: ScheduledVisit, freeFrom: LocalDateTime): boolean {
+  return addLocalMinutes(freeFrom, MIN_GAP_MIN) <= visit.startAt;
+}
+
+/** The gaps that can still be booked between and after one day's `visits`, which are in order. */
+function findFreeGaps(visits: ScheduledVisit[], now: LocalDateTime): FreeGap[] {
+  const firstVisit = visits.at(0);
+  const lastVisit = visits.at(-1);
+  if (!firstVisit || !lastVisit) return [];
+
+  const gaps: FreeGap[] = [];
+  let freeFrom = getLater(firstVisit.startAt, roundUpToSlotStep(now));
+  for (const visit of visits.filter(({ status }) => status !== 'cancelled')) {
+    if (hasRoomBefore(visit, freeFrom)) {
+      gaps.push({ startAt: freeFrom, endAt: visit.startAt });
+    }
+    freeFrom = getLater(freeFrom, getEndAt(visit));
+  }
+  const workingDayEndAt = joinDateAndTime(getDatePart(lastVisit.startAt), END_OF_WORKING_DAY);
+  if (freeFrom < workingDayEndAt || hasRoomBefore(lastVisit, freeFrom)) {
+    gaps.push({ startAt: freeFrom, endAt: null });
+  }
+  return gaps;
+}
+
 /**
- * Inserts the free gaps that can still be booked between and after one day's `visits`, which are
- * in order of start. A cancelled visit occupies no time.
+ * Merges one day's `visits` with its free gaps. A gap precedes only the visits that leave room for
+ * it, cancelled or not, so a row keeps its position while its status is cycled.
  */
 export function buildAgenda(visits: ScheduledVisit[], now: LocalDateTime): AgendaItem[] {
-  const [firstVisit] = visits;
-  if (!firstVisit) return [];
-
-  const items: AgendaItem[] = [];
-  let freeFrom = getLater(firstVisit.startAt, roundUpToSlotStep(now));
-  for (const visit of visits) {
-    if (visit.status !== 'cancelled') {
-      if (addLocalMinutes(freeFrom, MIN_GAP_MIN) <= visit.startAt) {
-        items.push({ type: 'gap', gap: { startAt: freeFrom, endAt: visit.startAt } });
-      }
-      freeFrom = getLater(freeFrom, getEndAt(visit));
-    }
-    items.push({ type: 'visit', visit });
-  }
-  if (freeFrom < joinDateAndTime(getDatePart(firstVisit.startAt), END_OF_WORKING_DAY)) {
-    items.push({ type: 'gap', gap: { startAt: freeFrom, endAt: null } });
+  const items: AgendaItem[] = visits.map((visit) => ({ type: 'visit', visit }));
+  for (const gap of findFreeGaps(visits, now)) {
+    const laterIndex = items.findIndex(
+      (item) => item.type === 'visit' && hasRoomBefore(item.visit, gap.startAt),
+    );
+    items.splice(laterIndex === -1 ? items.length : laterIndex, 0, { type: 'gap', gap });
   }
   return items;
 }
@@ -72,8 +87,8 @@ export function suggestStartAt(
   visits: ScheduledVisit[],
   now: LocalDateTime,
 ): LocalDateTime {
-  const firstGapItem = buildAgenda(visits, now).find((item) => item.type === 'gap');
-  return firstGapItem?.gap.startAt ?? joinDateAndTime(date, suggestStartTime(date, now));
+  const [firstGap] = findFreeGaps(visits, now);
+  return firstGap?.startAt ?? joinDateAndTime(date, suggestStartTime(date, now));
 }
 
 /** The first planned visit that has not ended, which may be in progress. */

@@ -3,6 +3,7 @@ import { and, between, count, desc, eq, gt, inArray, lt, ne, or, sql, type SQL }
 import { MAX_DURATION_MIN } from '@/constants/limits';
 import type { Orm } from '@/lib/database/database';
 import { allergies, clients, visits, type Visit } from '@/lib/database/schema';
+import { loadVisitDetails, type VisitDetails } from '@/lib/visits/visitDetails';
 import { getEndAt, type TimeSlot } from '@/lib/visits/visitTimes';
 import type { Workspace } from '@/lib/workspace';
 import {
@@ -11,6 +12,7 @@ import {
   joinDateAndTime,
   type DateRange,
   type LocalDate,
+  type LocalDateTime,
 } from '@/utils/localDate';
 
 export interface ScheduledVisit extends Pick<
@@ -92,6 +94,24 @@ export async function findOverlappingVisits(
     ),
   );
   return candidates.filter((candidate) => getEndAt(candidate) > slot.startAt);
+}
+
+/** The planned visit that is in progress at `now` or, failing that, the first one after it. */
+export async function loadUpcomingVisit(
+  workspace: Workspace,
+  now: LocalDateTime,
+): Promise<VisitDetails | null> {
+  const [currentVisit] = await findOverlappingVisits(workspace, { startAt: now, durationMin: 1 });
+  const upcomingVisit =
+    currentVisit ??
+    (await workspace.database.orm
+      .select({ id: visits.id })
+      .from(visits)
+      .where(and(eq(visits.status, 'planned'), gt(visits.startAt, now)))
+      .orderBy(visits.startAt)
+      .limit(1)
+      .get());
+  return upcomingVisit ? loadVisitDetails(workspace, upcomingVisit.id) : null;
 }
 
 /** A visit is overdue when it is still planned after its day. */
