@@ -3,9 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ModalScreenProps } from '@/app/navigation/routes';
-import { LastBackupText } from '@/components/backup/LastBackupText';
 import { RestoreFlowView } from '@/components/backup/RestoreFlowView';
-import { Button } from '@/components/ui/Button';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useEnterRecovery } from '@/contexts/RecoveryContext';
@@ -45,17 +43,7 @@ export function RestoreScreen({ navigation }: ModalScreenProps<'Restore'>): Reac
         onPickFile={pickFile}
         onConfirm={() => guardWrite(confirmRestore)}
         onDone={navigation.goBack}
-        backupOffer={
-          <>
-            <Button
-              label={t('restore.backUpFirst')}
-              icon="export-variant"
-              variant="outlined"
-              onPress={() => navigation.navigate('Backup')}
-            />
-            <LastBackupText isCentered />
-          </>
-        }
+        onBackUpFirst={() => navigation.navigate('Backup')}
       />
     </ModalScreen>
   );

@@ -6,7 +6,7 @@ import { useFormats } from '@/contexts/LocaleContext';
 import { useBackupStatus } from '@/hooks/useBackup';
 import { toLocalDate } from '@/utils/localDate';
 
-export function LastBackupText({ isCentered }: { isCentered?: boolean }): ReactElement {
+export function LastBackupText(): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatFileSize } = useFormats();
   const { data: status, isError } = useBackupStatus();
@@ -22,7 +22,7 @@ export function LastBackupText({ isCentered }: { isCentered?: boolean }): ReactE
   }
 
   return (
-    <Text variant="secondary" color="textSecondary" isCentered={isCentered}>
+    <Text variant="secondary" color="textSecondary">
       {describeStatus()}
     </Text>
   );

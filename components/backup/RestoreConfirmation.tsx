@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -18,15 +18,15 @@ interface RestoreConfirmationProps {
   staged: StagedBackup;
   impact: RestoreImpact;
   onConfirm: () => void;
-  /** The offer to back up the device's records first. */
-  backupOffer?: ReactNode;
+  /** Offers to back up the device's records first. */
+  onBackUpFirst?: () => void;
 }
 
 export function RestoreConfirmation({
   staged,
   impact,
   onConfirm,
-  backupOffer,
+  onBackUpFirst,
 }: RestoreConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime, formatFileSize } = useFormats();
@@ -63,9 +63,16 @@ export function RestoreConfirmation({
           />
         )}
         <Text>{t(deviceCounts === null ? 'restore.keepsUnreadable' : 'restore.replaces')}</Text>
-        {backupOffer}
       </ScrollView>
       <ModalFooter>
+        {onBackUpFirst && (
+          <Button
+            label={t('restore.backUpFirst')}
+            icon="export-variant"
+            variant="outlined"
+            onPress={onBackUpFirst}
+          />
+        )}
         <Button
           label={t(replacesClients ? 'restore.replace' : 'restore.confirm')}
           icon="backup-restore"

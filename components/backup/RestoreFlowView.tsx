@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FailureView } from '@/components/backup/FailureView';
@@ -18,7 +18,7 @@ interface RestoreFlowViewProps {
   onPickFile: () => void;
   onConfirm: () => void;
   onDone: () => void;
-  backupOffer?: ReactNode;
+  onBackUpFirst?: () => void;
 }
 
 /** The content of every restore state, shared by the Restore and recovery screens. */
@@ -27,7 +27,7 @@ export function RestoreFlowView({
   onPickFile,
   onConfirm,
   onDone,
-  backupOffer,
+  onBackUpFirst,
 }: RestoreFlowViewProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormats();
@@ -61,7 +61,7 @@ export function RestoreFlowView({
           staged={state.staged}
           impact={state.impact}
           onConfirm={onConfirm}
-          backupOffer={backupOffer}
+          onBackUpFirst={onBackUpFirst}
         />
       );
     case 'restoring':

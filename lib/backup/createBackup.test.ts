@@ -165,6 +165,7 @@ test('a change after the snapshot does not count as backed up', async () => {
 test.each([
   ['is empty', () => new Uint8Array()],
   ['is truncated', (archive) => archive.slice(0, archive.length / 2)],
+  ['lacks the manifest', (archive) => editArchive(archive, { 'manifest.json': null })],
   ['lacks the database', (archive) => editArchive(archive, { 'db.sqlite': null })],
   ['lacks a photo', (archive) => editArchive(archive, { [listPhotoEntries(archive)[0]]: null })],
   [

@@ -12,12 +12,7 @@ interface ExpectedContent {
   photoSizes: FileSizes;
 }
 
-/**
- * Reads a new archive back, because iOS ignores write errors while zipping. Every entry must have
- * the size of its source file, and the database and manifest must pass their checksums. Photos
- * are not extracted: that would double the time and the free space that a backup needs.
- */
-export async function verifyArchive(
+async function compareArchive(
   { archiver, fileSystem }: Services,
   archivePath: string,
   expected: ExpectedContent,
@@ -36,4 +31,22 @@ export async function verifyArchive(
     DATABASE_ENTRY_NAME,
     MANIFEST_ENTRY_NAME,
   ]);
+}
+
+/**
+ * Reads a new archive back, because iOS ignores write errors while zipping. Every entry must have
+ * the size of its source file, and the database and manifest must pass their checksums. Photos
+ * are not extracted: that would double the time and the free space that a backup needs.
+ */
+export async function verifyArchive(
+  services: Services,
+  archivePath: string,
+  expected: ExpectedContent,
+): Promise<void> {
+  try {
+    await compareArchive(services, archivePath, expected);
+  } catch (error) {
+    // A `BackupFileError` would be shown as a defect of a file that the user picked.
+    throw new Error(`archivePath=${archivePath} failed verification`, { cause: error });
+  }
 }
