@@ -12,10 +12,10 @@ import {
   toChartPoint,
   toVisibleChartPoint,
   zoomViewport,
-  type Size,
   type Viewport,
 } from '@/lib/faceMaps/viewport';
 import type { ChartPoint } from '@/lib/faceMaps/zones';
+import type { Size } from '@/utils/geometry';
 
 export type MarkPosition = ChartPoint & { id: number };
 

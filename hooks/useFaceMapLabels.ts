@@ -11,7 +11,7 @@ interface FaceMapLabels {
   formatColor: (color: string) => string;
   formatMarkCount: (count: number) => string;
   formatAmount: (amountText: string, unit: AmountUnit) => string;
-  /** Such as "Toxin A · 4 U · Lot BX-2041"; empty for a mark without a dose. */
+  /** "Toxin A · 4 U", then "Lot BX-2041" on its own line. Empty for a mark without a dose. */
   formatDose: (mark: MarkInput) => string;
 }
 
@@ -27,6 +27,13 @@ export function useFaceMapLabels(): FaceMapLabels {
     return knownColor ? t(`faceMaps.color.${MARK_COLOR_NAMES[knownColor]}`) : '';
   }
 
+  function formatDose({ product, amount, amountUnit, lotNumber }: MarkInput): string {
+    const amountText = amount && formatAmount(amount, amountUnit);
+    const lotText = lotNumber && t('faceMaps.lot', { lotNumber });
+    const productText = [product, amountText].filter(Boolean).join(' · ');
+    return [productText, lotText].filter(Boolean).join('\n');
+  }
+
   return {
     formatColor,
     // The column is free text, so a restored backup can hold a zone without a translation.
@@ -34,13 +41,6 @@ export function useFaceMapLabels(): FaceMapLabels {
     formatMarkCount: (count) =>
       count === 0 ? t('faceMaps.noMarks') : t('faceMaps.markCount', { count }),
     formatAmount,
-    formatDose: ({ product, amount, amountUnit, lotNumber }) =>
-      [
-        product,
-        amount && formatAmount(amount, amountUnit),
-        lotNumber && t('faceMaps.lot', { lotNumber }),
-      ]
-        .filter((part) => part !== '')
-        .join(' · '),
+    formatDose,
   };
 }

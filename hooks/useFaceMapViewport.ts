@@ -1,13 +1,8 @@
 import { useState } from 'react';
 
-import {
-  fitViewport,
-  resizeViewport,
-  revealPoint,
-  type Size,
-  type Viewport,
-} from '@/lib/faceMaps/viewport';
+import { fitViewport, resizeViewport, revealPoint, type Viewport } from '@/lib/faceMaps/viewport';
 import type { ChartPoint } from '@/lib/faceMaps/zones';
+import type { Size } from '@/utils/geometry';
 
 /** After a resize, the selected mark and its ring are at least this many dp inside the canvas. */
 const RESIZE_MARGIN = 32;

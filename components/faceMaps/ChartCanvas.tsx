@@ -19,8 +19,8 @@ import {
   revealPoint,
   toCanvasPoint,
   zoomViewport,
-  type Size,
 } from '@/lib/faceMaps/viewport';
+import type { Size } from '@/utils/geometry';
 
 interface ChartCanvasProps extends ChartHandlers {
   marks: DraftMark[];
@@ -103,7 +103,12 @@ function MeasuredChart({
             <ZoomLayer canvas={canvas} viewport={viewport} liveViewport={liveViewport}>
               {marks.map((mark, index) =>
                 mark === selectedMark ? null : (
-                  <StaticMark key={mark.id} mark={mark} number={index + 1} viewport={viewport} />
+                  <StaticMark
+                    key={mark.id}
+                    {...toCanvasPoint(mark, viewport)}
+                    number={index + 1}
+                    color={mark.color}
+                  />
                 ),
               )}
             </ZoomLayer>

@@ -6,11 +6,18 @@ import { MarkBadge } from '@/components/faceMaps/MarkBadge';
 import { CHART_COLORS } from '@/constants/faceMaps';
 import type { MarkPosition } from '@/hooks/useFaceMapGestures';
 import type { DraftMark } from '@/lib/faceMaps/drafts';
-import { toCanvasPoint, type Viewport } from '@/lib/faceMaps/viewport';
+import { toCanvasPoint, type CanvasPoint, type Viewport } from '@/lib/faceMaps/viewport';
 
-interface ChartMarkProps {
+interface StaticMarkProps extends CanvasPoint {
+  number: number;
+  color: string;
+}
+
+interface SelectedMarkProps {
   mark: DraftMark;
   number: number;
+  liveViewport: SharedValue<Viewport>;
+  draggedMark: SharedValue<MarkPosition | null>;
 }
 
 const MARK_DIAMETER = 24;
@@ -35,17 +42,17 @@ const styles = StyleSheet.create({
 
 /** Has no animated style of its own, so a gesture costs the same with any number of marks. */
 export const StaticMark = memo(function StaticMark({
-  mark,
+  x,
+  y,
   number,
-  viewport,
-}: ChartMarkProps & { viewport: Viewport }): ReactElement {
-  const { x, y } = toCanvasPoint(mark, viewport);
+  color,
+}: StaticMarkProps): ReactElement {
   return (
     <View
       testID={`chart-mark-${number}`}
       style={[styles.mark, { left: x - MARK_DIAMETER / 2, top: y - MARK_DIAMETER / 2 }]}
     >
-      <MarkBadge number={number} color={mark.color} diameter={MARK_DIAMETER} />
+      <MarkBadge number={number} color={color} diameter={MARK_DIAMETER} />
     </View>
   );
 });
@@ -56,10 +63,7 @@ export function SelectedMark({
   number,
   liveViewport,
   draggedMark,
-}: ChartMarkProps & {
-  liveViewport: SharedValue<Viewport>;
-  draggedMark: SharedValue<MarkPosition | null>;
-}): ReactElement {
+}: SelectedMarkProps): ReactElement {
   const { id, x, y } = mark;
   const positionStyle = useAnimatedStyle(() => {
     const dragged = draggedMark.get();

@@ -1,14 +1,10 @@
-import { createContext, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { createContext, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
 
-type FieldRef = RefObject<View | null>;
-
-/** A field reports its ref on focus, and null on blur. */
-export const FocusedFieldContext = createContext<((fieldRef: FieldRef | null) => void) | null>(
-  null,
-);
+/** Scrolls to a field and keeps it in view, until it is called with null. */
+export const TrackFieldContext = createContext<((field: View | null) => void) | null>(null);
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0 },
@@ -16,38 +12,44 @@ const styles = StyleSheet.create({
 });
 
 /**
- * Keeps the focused field visible. The editor shrinks this view to fit above the keyboard, so
+ * Keeps the tracked field visible. The editor shrinks this view to fit above the keyboard, so
  * `KeyboardAwareScrollView`, which pads its content by the keyboard's height, does not apply.
  */
 export function ChooserScrollView({ children }: { children: ReactNode }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const focusedFieldRef = useRef<FieldRef>(null);
+  const trackedFieldRef = useRef<View>(null);
+  const visibleHeightRef = useRef(0);
 
-  function setFocusedField(fieldRef: FieldRef | null): void {
-    focusedFieldRef.current = fieldRef;
+  function revealTrackedField(): void {
+    if (!contentRef.current) return;
+    trackedFieldRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+      const bottom = y + height + SPACING.md;
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, bottom - visibleHeightRef.current) });
+    });
   }
 
-  function revealFocusedField({ nativeEvent }: LayoutChangeEvent): void {
-    const visibleHeight = nativeEvent.layout.height;
-    // Null for a field that was folded away while it had focus.
-    const field = focusedFieldRef.current?.current;
-    if (!field || !contentRef.current) return;
-    field.measureLayout(contentRef.current, (_x, y, _width, height) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y + height + SPACING.md - visibleHeight) });
-    });
+  function trackField(field: View | null): void {
+    trackedFieldRef.current = field;
+    revealTrackedField();
+  }
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    visibleHeightRef.current = nativeEvent.layout.height;
+    revealTrackedField();
   }
 
   return (
     <ScrollView
       ref={scrollViewRef}
-      onLayout={revealFocusedField}
+      onLayout={handleLayout}
+      onContentSizeChange={revealTrackedField}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       style={styles.scrollView}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>
+        <TrackFieldContext value={trackField}>{children}</TrackFieldContext>
       </View>
     </ScrollView>
   );

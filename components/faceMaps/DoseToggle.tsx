@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -15,6 +16,11 @@ interface DoseToggleProps {
   onChange: (isExpanded: boolean) => void;
 }
 
+const styles = StyleSheet.create({
+  toggle: { flex: 1, minHeight: MIN_TOUCH_SIZE },
+  text: { flexShrink: 1 },
+});
+
 /** Folds the product fields. While they are folded it shows their values, if there are any. */
 export function DoseToggle({ mark, isExpanded, onChange }: DoseToggleProps): ReactElement {
   const { t } = useTranslation();
@@ -26,10 +32,10 @@ export function DoseToggle({ mark, isExpanded, onChange }: DoseToggleProps): Rea
       aria-label={summary === '' ? title : `${title}: ${summary}`}
       aria-expanded={isExpanded}
       onPress={() => onChange(!isExpanded)}
-      style={[layoutStyles.fill, layoutStyles.row, { minHeight: MIN_TOUCH_SIZE }]}
+      style={[layoutStyles.row, styles.toggle]}
     >
       <Icon name="needle" size={20} />
-      <Text variant="secondaryStrong" color="primary" numberOfLines={2} style={{ flexShrink: 1 }}>
+      <Text variant="secondaryStrong" color="primary" numberOfLines={2} style={styles.text}>
         {summary || title}
       </Text>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={22} />

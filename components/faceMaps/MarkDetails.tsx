@@ -19,7 +19,7 @@ interface MarkDetailsProps {
   onEditPress: () => void;
 }
 
-/** Takes the chooser's place in read-only mode. */
+/** Replaces the chooser in read-only mode. */
 export function MarkDetails({
   mark,
   number,

@@ -1,8 +1,8 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, View, ViewStyle } from 'react-native';
 
-import { FocusedFieldContext } from '@/components/faceMaps/ChooserScrollView';
+import { TrackFieldContext } from '@/components/faceMaps/ChooserScrollView';
 import { Field } from '@/components/ui/Field';
 import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
@@ -21,7 +21,7 @@ interface MarkFieldProps extends Pick<
   style?: StyleProp<ViewStyle>;
 }
 
-/** One text of a mark. Its error waits for blur, because "0," is on the way to "0,5". */
+/** One text of a mark. Its error waits for blur, because "0," is a valid start of "0,5". */
 export function MarkField({
   mark,
   field,
@@ -31,11 +31,19 @@ export function MarkField({
   ...inputProps
 }: MarkFieldProps): ReactElement {
   const { t } = useTranslation();
-  const setFocusedField = useRequiredContext(FocusedFieldContext, 'FocusedFieldContext');
+  const trackField = useRequiredContext(TrackFieldContext, 'TrackFieldContext');
   const viewRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const label = t(`faceMaps.${field}`);
   const errorKey = isFocused ? undefined : getMarkErrors(mark)[field];
+  const mustStayVisible = isFocused || errorKey !== undefined;
+
+  useEffect(() => {
+    if (!mustStayVisible) return;
+    trackField(viewRef.current);
+    return () => trackField(null);
+  }, [mustStayVisible, trackField]);
+
   return (
     <Field
       ref={viewRef}
@@ -54,14 +62,8 @@ export function MarkField({
         // Android would replace the screen with the input in landscape, hiding the chart.
         disableFullscreenUI
         onChangeText={(text) => onEdit({ type: 'setText', markId: mark.id, field, text })}
-        onFocus={() => {
-          setIsFocused(true);
-          setFocusedField(viewRef);
-        }}
-        onBlur={() => {
-          setIsFocused(false);
-          setFocusedField(null);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
     </Field>
   );

@@ -98,8 +98,8 @@ export function MarkList({
                 mark={mark}
                 number={index + 1}
                 isSelected={mark === selectedMark}
-                onPress={() => selectMark(mark.id)}
-                onRemove={() => applyEdit({ type: 'remove', markId: mark.id })}
+                onSelect={selectMark}
+                onEdit={applyEdit}
               />
             )}
             ListFooterComponent={

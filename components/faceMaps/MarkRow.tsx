@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,13 +11,14 @@ import { BORDER_WIDTHS, RADII, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { useFaceMapLabels } from '@/hooks/useFaceMapLabels';
 import { isMarkValid, type DraftMark } from '@/lib/faceMaps/drafts';
+import type { EditAction } from '@/lib/faceMaps/editorState';
 
 interface MarkRowProps {
   mark: DraftMark;
   number: number;
   isSelected: boolean;
-  onPress: () => void;
-  onRemove: () => void;
+  onSelect: (markId: number) => void;
+  onEdit: (action: EditAction) => void;
 }
 
 const BADGE_DIAMETER = 28;
@@ -43,12 +44,12 @@ const useStyles = createThemedStyles((colors) => ({
   },
 }));
 
-export function MarkRow({
+export const MarkRow = memo(function MarkRow({
   mark,
   number,
   isSelected,
-  onPress,
-  onRemove,
+  onSelect,
+  onEdit,
 }: MarkRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -68,14 +69,14 @@ export function MarkRow({
     <View style={[styles.row, isSelected && styles.selectedRow]}>
       <Touchable
         aria-label={labelParts.filter((part) => part !== '').join(', ')}
-        onPress={onPress}
+        onPress={() => onSelect(mark.id)}
         style={styles.content}
       >
         <MarkBadge number={number} color={mark.color} diameter={BADGE_DIAMETER} />
         <View style={layoutStyles.fill}>
           <Text variant={isSelected ? 'bodyHeavy' : 'bodyStrong'}>{zoneText}</Text>
           {doseText !== '' && (
-            <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+            <Text variant="secondary" color="textSecondary" numberOfLines={3}>
               {doseText}
             </Text>
           )}
@@ -95,8 +96,8 @@ export function MarkRow({
         icon="delete-outline"
         color="textSecondary"
         accessibilityLabel={t('faceMaps.removeMark', { number })}
-        onPress={onRemove}
+        onPress={() => onEdit({ type: 'remove', markId: mark.id })}
       />
     </View>
   );
-}
+});

@@ -6,7 +6,8 @@ import Svg, { G } from 'react-native-svg';
 import { FaceDrawing } from '@/components/faceMaps/FaceDrawing';
 import { CHART_HEIGHT, CHART_WIDTH } from '@/constants/faceMaps';
 import { createThemedStyles } from '@/contexts/ThemeContext';
-import { buildTransform, type Size, type Viewport } from '@/lib/faceMaps/viewport';
+import { buildTransform, type Viewport } from '@/lib/faceMaps/viewport';
+import type { Size } from '@/utils/geometry';
 
 interface ZoomLayerProps {
   canvas: Size;

@@ -1,8 +1,8 @@
 import type { PreviewPage } from '@/dev/browser/previewPage';
 import { test } from '@/dev/screenshots/capture';
 
-async function openVisit(app: PreviewPage, time: string): Promise<void> {
-  await app.press(new RegExp(`^${time}`));
+function openVisit(app: PreviewPage, time: string): Promise<void> {
+  return app.press(new RegExp(`^${time}`));
 }
 
 async function openMap(app: PreviewPage, phase: 'before' | 'after'): Promise<void> {

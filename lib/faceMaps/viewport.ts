@@ -1,13 +1,9 @@
 import { CHART_HEIGHT, CHART_WIDTH } from '@/constants/faceMaps';
 import type { ChartPoint } from '@/lib/faceMaps/zones';
+import { clampNumber, type Size } from '@/utils/geometry';
 
 // Every function here is a worklet, because gestures call them on the UI thread. A worklet
 // captures its dependencies where it is defined, so each one follows the functions that it calls.
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** A position in dp from the top left corner of the canvas. */
 export interface CanvasPoint {
@@ -25,11 +21,6 @@ export interface Viewport {
 type Transform = [{ translateX: number }, { translateY: number }, { scale: number }];
 
 export const MAX_SCALE = 4;
-
-function clampNumber(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** The scale at which the whole chart is visible. */
 export function getFitScale(canvas: Size): number {

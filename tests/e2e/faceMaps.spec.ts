@@ -155,3 +155,15 @@ test('the selected mark stays visible when the product fields unfold', async ({ 
 
   await expect(page.getByTestId('chart-mark-1')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('Save brings an invalid amount into view on a phone in landscape', async ({ app, page }) => {
+  await page.setViewportSize({ width: 740, height: 360 });
+  await app.press('Add mark');
+  await app.press('Chin', 'menuitem');
+  await app.press('Product and amount');
+  await app.fill('Amount', '1,2,3');
+  await app.press('Show all marks');
+  await app.press('Save');
+
+  await expect(app.findText(/^Enter 0.001 to 999/)).toBeInViewport({ ratio: 0.99 });
+});

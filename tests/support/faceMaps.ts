@@ -3,7 +3,10 @@ import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { flushUpdates, press } from '@/tests/support/app';
+import { loadFaceMaps } from '@/lib/faceMaps/faceMaps';
+import { flushUpdates, launchApp, PHONE, press } from '@/tests/support/app';
+import { addClient, addFaceMap, addVisit } from '@/tests/support/records';
+import { createWorkspace, enterReadOnlyMode } from '@/tests/support/workspace';
 
 /** Half the chart's size, so that the fitted chart covers the canvas exactly. */
 const CANVAS = { width: 300, height: 400 };
@@ -24,6 +27,39 @@ export async function resizeChart(size = {}) {
 export async function openFaceMap(phaseName) {
   await press(new RegExp(`^Face map, ${phaseName}`));
   await resizeChart();
+}
+
+/** Opens the Before map of today's visit. `previousMarks` belong to a visit on 1 December. */
+export async function launchFaceMapEditor({
+  marks = [],
+  previousMarks = [],
+  isReadOnly = false,
+  size = PHONE,
+} = {}) {
+  const preparedWorkspace = await createWorkspace();
+  const clientId = await addClient(preparedWorkspace);
+  if (isReadOnly) await enterReadOnlyMode(preparedWorkspace);
+  // Read-only mode is 15 days later.
+  const startAt = isReadOnly ? '2027-01-27T10:00' : '2027-01-12T10:00';
+  const visitId = await addVisit(preparedWorkspace, { clientId, startAt });
+  if (marks.length > 0) await addFaceMap(preparedWorkspace, { visitId, marks });
+  if (previousMarks.length > 0) {
+    const previousVisitId = await addVisit(preparedWorkspace, {
+      clientId,
+      startAt: '2026-12-01T10:00',
+      status: 'completed',
+    });
+    await addFaceMap(preparedWorkspace, { visitId: previousVisitId, marks: previousMarks });
+  }
+  const workspace = await launchApp(preparedWorkspace, size);
+  await press(/^\d.*, Marta Nowak/);
+  await openFaceMap('Before');
+
+  async function saveAndLoadMaps() {
+    await press('Save');
+    return loadFaceMaps(workspace, visitId);
+  }
+  return { workspace, saveAndLoadMaps };
 }
 
 async function fireChartGesture(testId, events) {
