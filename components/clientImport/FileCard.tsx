@@ -31,7 +31,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: 0 },
   heading: { paddingVertical: SPACING.md },
   section: { borderTopWidth: BORDER_WIDTHS.regular, borderTopColor: colors.outlineVariant },
-  leftOut: { paddingVertical: SPACING.md },
+  leftOut: { gap: SPACING.xs, paddingVertical: SPACING.md },
 }));
 
 /** The picked file and how it is read: encoding, column mapping and what is left out. */
@@ -62,7 +62,9 @@ export function FileCard({
             {file.name}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {t('clientImport.rowCount', { count: table.rows.length })}
+            {t(table.format === 'csv' ? 'clientImport.rowCount' : 'clientImport.contactCount', {
+              count: table.rows.length,
+            })}
           </Text>
         </View>
         <IconButton
@@ -93,11 +95,18 @@ export function FileCard({
           {isMappingOpen && <ColumnMapping columns={table.columns} onChangeField={onChangeField} />}
         </View>
       )}
-      {leftOutLabels.length > 0 && (
+      {(leftOutLabels.length > 0 || table.titleRowCount > 0) && (
         <View style={[styles.section, styles.leftOut]}>
-          <Text variant="secondary" color="warning">
-            {t('clientImport.leftOut', { columns: leftOutLabels.join(', ') })}
-          </Text>
+          {leftOutLabels.length > 0 && (
+            <Text variant="secondary" color="warning">
+              {t('clientImport.leftOut', { columns: leftOutLabels.join(', ') })}
+            </Text>
+          )}
+          {table.titleRowCount > 0 && (
+            <Text variant="secondary" color="textSecondary">
+              {t('clientImport.titleRows', { rowCount: table.titleRowCount })}
+            </Text>
+          )}
         </View>
       )}
     </Card>

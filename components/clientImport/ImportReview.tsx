@@ -118,29 +118,33 @@ function ReviewContent({
           </View>
         )}
         <View style={layoutStyles.fill}>
-          <ReviewList
-            review={review}
-            format={table.format}
-            status={status}
-            selectedRowNumbers={new Set(selectedRows.map(({ rowNumber }) => rowNumber))}
-            onChangeStatus={setStatus}
-            onChangeSelection={changeSelection}
-          >
-            {!hasNameColumn(table) && (
-              <Notice tone="warning" text={t('clientImport.nameColumnMissing')} />
-            )}
-            {!isWide && fileCard}
-            <ReviewNotices
-              table={table}
+          {hasNameColumn(table) ? (
+            <ReviewList
               review={review}
-              trialCapacity={trialCapacity}
-              skippedAlertCount={skippedAlertRows.length}
-              onAnswerDateOrder={(index, dateOrder) =>
-                onChangeTable(updateColumn(table, index, { dateOrder }))
-              }
-              onShowDuplicates={() => setStatus('duplicate')}
-            />
-          </ReviewList>
+              format={table.format}
+              status={status}
+              selectedRowNumbers={new Set(selectedRows.map(({ rowNumber }) => rowNumber))}
+              onChangeStatus={setStatus}
+              onChangeSelection={changeSelection}
+            >
+              {!isWide && fileCard}
+              <ReviewNotices
+                table={table}
+                review={review}
+                trialCapacity={trialCapacity}
+                skippedAlertCount={skippedAlertRows.length}
+                onAnswerDateOrder={(index, dateOrder) =>
+                  onChangeTable(updateColumn(table, index, { dateOrder }))
+                }
+                onShowDuplicates={() => setStatus('duplicate')}
+              />
+            </ReviewList>
+          ) : (
+            <ScrollView contentContainerStyle={layoutStyles.formContent}>
+              <Notice tone="warning" text={t('clientImport.nameColumnMissing')} />
+              {!isWide && fileCard}
+            </ScrollView>
+          )}
           <ReviewFooter
             selectedCount={selectedRows.length}
             isOverLimit={isTrialFull || selectedRows.length > trialCapacity}

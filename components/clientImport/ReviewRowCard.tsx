@@ -33,6 +33,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   name: { flexGrow: 1, flexShrink: 1 },
+  contacts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  contact: { flexShrink: 1 },
   remark: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.xs },
 });
 
@@ -81,17 +83,18 @@ export const ClientRowCard = memo(function ClientRowCard({
   const { t } = useTranslation();
   const { formatDate } = useFormats();
   const { fullName, phone, email, birthDate } = row.values;
-  const contactText = [phone, email, birthDate && formatDate(birthDate, 'medium')]
-    .filter(Boolean)
-    .join(' · ');
+  const contactTexts = [phone, email, birthDate && formatDate(birthDate, 'medium')].filter(Boolean);
   const remarks = listRemarks(row, t);
   return (
     <TouchableCard
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={[fullName, contactText, ...remarks.map(({ text }) => text), positionText]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[
+        fullName,
+        ...contactTexts,
+        ...remarks.map(({ text }) => text),
+        positionText,
+      ].join(', ')}
       onPress={() => onChange([row.rowNumber], !isSelected)}
       style={styles.card}
     >
@@ -108,11 +111,13 @@ export const ClientRowCard = memo(function ClientRowCard({
             {positionText}
           </Text>
         </View>
-        {contactText !== '' && (
-          <Text variant="secondary" color="textSecondary">
-            {contactText}
-          </Text>
-        )}
+        <View style={styles.contacts}>
+          {contactTexts.map((text) => (
+            <Text key={text} variant="secondary" color="textSecondary" style={styles.contact}>
+              {text}
+            </Text>
+          ))}
+        </View>
         {remarks.map(({ icon, color, text }, index) => (
           <View key={index} style={styles.remark}>
             <Icon name={icon} size={18} color={color} />

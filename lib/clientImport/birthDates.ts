@@ -1,5 +1,5 @@
 import type { DateOrder } from '@/lib/clientImport/sourceTable';
-import { isLocalDate, type LocalDate } from '@/utils/localDate';
+import { addLocalDays, isLocalDate, type LocalDate } from '@/utils/localDate';
 import { cleanLine } from '@/utils/text';
 
 export type BirthDateResult =
@@ -17,6 +17,8 @@ interface DateParts {
 
 /** Apple writes 1604 for a birthday without a year. */
 const PLACEHOLDER_YEARS = ['1604', '0000'];
+/** A date cell without a date format is saved as the number of days since this one. */
+const SPREADSHEET_EPOCH = '1899-12-30';
 const LEAP_YEAR = '2000';
 const MONTH_COUNT = 12;
 
@@ -39,6 +41,7 @@ const MONTH_PATTERNS = [
 const TIME_SUFFIX = /(?:t|,? )\d{1,2}:\d{2}.*$|t\d{4,6}(?:z|[+-]\d+)?$/;
 const YEAR_WORD_SUFFIX = /(?<=\d) ?(?:r|roku|р|року)\.?$/;
 const YEAR_FIRST = /^(\d{4})[-./ ](\d{1,2})[-./ ](\d{1,2})\.?$/;
+const DAY_SERIAL = /^(\d{5})(?:[.,]0+)?$/;
 const COMPACT = /^(?:(\d{4})|--)(\d{2})-?(\d{2})$/;
 const YEAR_LAST = /^(\d{1,2}) ?([-./, ]) ?(\d{1,2})(?: ?\2 ?(\d{4}|\d{2})|\.)?$/;
 const DAY_THEN_NAME = /^(\d{1,2})(?:st|nd|rd|th)?[-./ ]*(\p{L}+)[-.,/ ]*(\d{4}|\d{2})?$/u;
@@ -58,6 +61,9 @@ function findMonth(monthName = ''): number {
 
 /** The forms whose day and month cannot be confused. */
 function parseUnambiguousParts(text: string): DateParts | null {
+  const serial = DAY_SERIAL.exec(text);
+  if (serial) return parseUnambiguousParts(addLocalDays(SPREADSHEET_EPOCH, Number(serial[1])));
+
   const yearFirst = YEAR_FIRST.exec(text) ?? COMPACT.exec(text);
   if (yearFirst) {
     return { year: yearFirst[1], month: Number(yearFirst[2]), day: Number(yearFirst[3]) };

@@ -19,32 +19,45 @@ function buildNameKey(fullName: string): string {
   return buildSearchKey(fullName).split(/[ ,]+/).sort().join(' ');
 }
 
-function buildContactKeys(nameKey: string, { phone, email, birthDate }: KnownClient): string[] {
-  return [phone && extractDigits(phone).slice(-COMPARED_PHONE_DIGITS), email, birthDate]
+/** The name alone, followed by the name with each contact detail. */
+function buildKeys({ fullName, phone, email, birthDate }: KnownClient): string[] {
+  const nameKey = buildNameKey(fullName);
+  const contactKeys = [
+    phone && extractDigits(phone).slice(-COMPARED_PHONE_DIGITS),
+    email,
+    birthDate,
+  ]
     .filter((value) => value !== null)
     .map((value) => `${nameKey}\n${value.toLowerCase()}`);
+  return [nameKey, ...contactKeys];
 }
 
 interface DuplicateIndex {
-  addClient: (client: KnownClient) => void;
-  /** The same name with the same phone, e-mail or birth date, or `client` has none of these. */
-  findOriginal: (client: KnownClient) => KnownClient | undefined;
+  /**
+   * Returns the known client with the same name and the same phone, e-mail or birth date, or with
+   * the same name when `client` has none of these. Otherwise `client` itself becomes known.
+   */
+  findOrAdd: (client: KnownClient) => KnownClient | undefined;
 }
 
-export function createDuplicateIndex(): DuplicateIndex {
+export function createDuplicateIndex(storedClients: KnownClient[]): DuplicateIndex {
   const clientsByKey = new Map<string, KnownClient>();
+
+  function addClient(client: KnownClient, keys: string[]): void {
+    for (const key of keys) {
+      if (!clientsByKey.has(key)) clientsByKey.set(key, client);
+    }
+  }
+
+  storedClients.forEach((client) => addClient(client, buildKeys(client)));
   return {
-    addClient(client) {
-      const nameKey = buildNameKey(client.fullName);
-      for (const key of [nameKey, ...buildContactKeys(nameKey, client)]) {
-        if (!clientsByKey.has(key)) clientsByKey.set(key, client);
-      }
-    },
-    findOriginal(client) {
-      const nameKey = buildNameKey(client.fullName);
-      const contactKeys = buildContactKeys(nameKey, client);
-      const keys = contactKeys.length > 0 ? contactKeys : [nameKey];
-      return keys.map((key) => clientsByKey.get(key)).find(Boolean);
+    findOrAdd(client) {
+      const keys = buildKeys(client);
+      const [, ...contactKeys] = keys;
+      const lookupKeys = contactKeys.length > 0 ? contactKeys : keys;
+      const original = lookupKeys.map((key) => clientsByKey.get(key)).find(Boolean);
+      if (!original) addClient(client, keys);
+      return original;
     },
   };
 }

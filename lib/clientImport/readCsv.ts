@@ -22,6 +22,7 @@ interface Layout {
   /** 0 when the file has no recognisable header. */
   headerRowNumber: number;
   headers: string[];
+  titleRowCount: number;
 }
 
 /** The number of distinct fields that `cells` name; 0 when they are unlikely to be a header. */
@@ -42,14 +43,20 @@ function findLayout(text: string): Layout {
       const score = scoreHeaderRow(cells);
       if (score <= bestScore) continue;
       bestScore = score;
-      bestLayout = { delimiter, headerRowNumber: index + 1, headers: cells.map(cleanLine) };
+      bestLayout = {
+        delimiter,
+        headerRowNumber: index + 1,
+        headers: cells.map(cleanLine),
+        titleRowCount: data.slice(0, index).filter((titleCells) => titleCells.some(cleanLine))
+          .length,
+      };
     }
   }
   if (bestLayout) return bestLayout;
 
   const guessConfig = { ...config, delimitersToGuess: DELIMITERS, skipEmptyLines: true };
   const { delimiter } = Papa.parse(textStart, guessConfig).meta;
-  return { delimiter, headerRowNumber: 0, headers: [] };
+  return { delimiter, headerRowNumber: 0, headers: [], titleRowCount: 0 };
 }
 
 /** Lists that were pasted together repeat their header. */
@@ -93,5 +100,10 @@ export function readCsv(fileText: string): SourceTable {
     sample: findSample(rows, index),
     field: fields[index] ?? null,
   }));
-  return { format: 'csv', columns: columns.filter(({ sample }) => sample !== ''), rows };
+  return {
+    format: 'csv',
+    columns: columns.filter(({ sample }) => sample !== ''),
+    rows,
+    titleRowCount: layout.titleRowCount,
+  };
 }

@@ -13,6 +13,9 @@ const WORKBOOK_SIGNATURES = [
   [0xd0, 0xcf, 0x11, 0xe0],
 ];
 
+/** NUL is valid in every encoding, but text has at most a stray one. */
+const BINARY_CONTENT = /\0.?\0/s;
+
 export function assertFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) throw new FileRefusedError('fileTooLarge');
 }
@@ -29,8 +32,7 @@ export function readTable(bytes: Uint8Array, encoding: string): SourceTable {
   if (isWorkbook(bytes)) throw new FileRefusedError('workbook');
 
   const text = decodeText(bytes, encoding);
-  // NUL is valid in every encoding, but no client list contains it.
-  if (text.includes('\0')) throw new FileRefusedError('invalidEncoding', { encoding });
+  if (BINARY_CONTENT.test(text)) throw new FileRefusedError('invalidEncoding', { encoding });
 
   const table = isVCard(text) ? readVCard(text, encoding) : readCsv(text);
   if (table.rows.length === 0) throw new FileRefusedError('noRows');

@@ -86,5 +86,10 @@ export function readVCard(text: string, encoding: string): SourceTable {
     sample: '',
     field: null,
   }));
-  return { format: 'vCard', columns: [...importedColumns, ...leftOutColumns], rows };
+  return {
+    format: 'vCard',
+    columns: [...importedColumns, ...leftOutColumns],
+    rows,
+    titleRowCount: 0,
+  };
 }

@@ -83,15 +83,14 @@ export async function buildReview(
   const { columns, dateQuestions } = decideDateOrders(table);
   const review: Review = { newRows: [], duplicateRows: [], rejectedRows: [], dateQuestions };
   const readRow = createRowReader(columns, context);
-  const duplicateIndex = createDuplicateIndex();
-  storedClients.forEach(duplicateIndex.addClient);
+  const duplicateIndex = createDuplicateIndex(storedClients);
 
   for (const rows of splitIntoChunks(table.rows, CHUNK_SIZE)) {
     await yieldToEventLoop();
     for (const row of rows) {
       const { rowNumber } = row;
       const client = readRow(row);
-      const original = client && duplicateIndex.findOriginal(client.values);
+      const original = client && duplicateIndex.findOrAdd({ ...client.values, rowNumber });
       if (!client) {
         const cells = [...row.cells, ...row.surplusCells].filter(Boolean);
         review.rejectedRows.push({ status: 'rejected', rowNumber, cells });
@@ -105,7 +104,6 @@ export async function buildReview(
           missingAlerts,
         });
       } else {
-        duplicateIndex.addClient({ ...client.values, rowNumber });
         review.newRows.push({ ...client, status: 'new', rowNumber });
       }
     }

@@ -14,7 +14,11 @@ import {
 } from '@/lib/clientImport/singleValues';
 import type { ImportField, SourceColumn, SourceRow } from '@/lib/clientImport/sourceTable';
 import { formatNoteLine, type RowWarning } from '@/lib/clientImport/warnings';
-import { createClientSchema, type ClientValues } from '@/lib/clients/clientSchema';
+import {
+  createClientSchema,
+  type ClientInput,
+  type ClientValues,
+} from '@/lib/clients/clientSchema';
 import type { Formats } from '@/lib/formats';
 import { groupByKey } from '@/utils/arrays';
 import type { LocalDate } from '@/utils/localDate';
@@ -37,6 +41,10 @@ interface Cell {
   column: SourceColumn;
 }
 type GetCells = (field: ImportField) => Cell[];
+
+interface SingleValues extends Pick<ClientInput, 'phone' | 'email' | 'birthDate' | 'skinType'> {
+  warnings: RowWarning[];
+}
 
 const ALLERGY_FIELDS: (ImportField | null)[] = ['allergies', 'singleAllergy', 'allergyDetails'];
 
@@ -67,82 +75,101 @@ function buildNotes(ownNotes: string, warnings: RowWarning[], t: TFunction): str
   return shortenText([...movedLines, ownNotes].join('\n'), MAX_TEXT_LENGTH);
 }
 
+function readSingleValues(getCells: GetCells, context: ImportContext): SingleValues {
+  const getValueCells: GetCells = (field) => getCells(field).filter(({ text }) => !isNoValue(text));
+  const phone = selectValue(
+    'phone',
+    getValueCells('phone').flatMap(({ text }) => splitPhones(text).map(checkPhone)),
+  );
+  const email = selectValue(
+    'email',
+    getValueCells('email').flatMap(({ text }) => splitEmails(text).map(checkEmail)),
+  );
+  const birthDate = selectValue(
+    'birthDate',
+    getValueCells('birthDate').map(({ text, column }) =>
+      checkBirthDate(text, column.dateOrder ?? null, context),
+    ),
+  );
+  const skinType = selectValue(
+    'skinType',
+    getValueCells('skinType').map(({ text }) => checkSkinType(text)),
+  );
+  return {
+    phone: phone.value,
+    email: email.value,
+    birthDate: birthDate.value,
+    skinType: skinType.value,
+    warnings: [phone, email, birthDate, skinType].flatMap(({ warnings }) => warnings),
+  };
+}
+
+/** The columns of each field from left to right, except that mobile phones come first. */
+function groupColumns(columns: SourceColumn[]): Map<ImportField | null, SourceColumn[]> {
+  const mobileColumns = columns.filter(
+    (column) => column.field === 'phone' && isMobileColumn(column),
+  );
+  return groupByKey([...new Set([...mobileColumns, ...columns])], ({ field }) => field);
+}
+
+/** The columns that the user mapped: a value from "City" means little without its header. */
+function listRemappedColumns(columns: SourceColumn[]): SourceColumn[] {
+  const suggestedFields = mapHeaders(columns.map(({ header }) => header));
+  return columns.filter(
+    ({ header, field }, index) => header !== '' && field !== suggestedFields[index],
+  );
+}
+
 /**
  * Returns a function that turns a row into a valid client, or into null when it has no name.
- * The `dateOrder` of each column must already be decided; without one, ambiguous dates are noted.
+ * In a column without a `dateOrder`, an ambiguous date goes to the notes.
  */
 export function createRowReader(
   columns: SourceColumn[],
   context: ImportContext,
 ): (row: SourceRow) => ParsedClient | null {
   const schema = createClientSchema(context.today);
-  const mobileFirst = [
-    ...columns.filter((column) => column.field === 'phone' && isMobileColumn(column)),
-    ...columns,
-  ];
-  const columnsByField = groupByKey([...new Set(mobileFirst)], ({ field }) => field);
+  const columnsByField = groupColumns(columns);
+  const remappedColumns = listRemappedColumns(columns);
   const allergyColumns = columns.filter(({ field }) => ALLERGY_FIELDS.includes(field));
-  // "Address" imported as notes keeps its header, without which the value would mean little.
-  const suggestedFields = mapHeaders(columns.map(({ header }) => header));
-  const labeledColumns = columns.filter(
-    ({ header, field }, index) => header !== '' && field !== suggestedFields[index],
-  );
+  // "None" as a contraindication would raise a false alert, but an export must return unchanged.
+  const isOwnExport = columnsByField.has('singleAllergy');
+  const isContraindication = ({ text }: Cell): boolean => isOwnExport || !isNoValue(text);
+
+  function joinCells(cells: Cell[]): string {
+    return cells
+      .map(({ column, text }) =>
+        remappedColumns.includes(column) ? `${column.header}: ${text}` : text,
+      )
+      .join('\n');
+  }
 
   return function readRow({ cells, surplusCells }) {
     const getCells: GetCells = (field) =>
       (columnsByField.get(field) ?? [])
         .map((column) => ({ column, text: cleanText(cells[column.index] ?? '') }))
         .filter(({ text }) => text !== '');
-    const getValueCells: GetCells = (field) =>
-      getCells(field).filter(({ text }) => !isNoValue(text));
-    const readText = (field: ImportField): string =>
-      getCells(field)
-        .map(({ column, text }) =>
-          labeledColumns.includes(column) ? `${column.header}: ${text}` : text,
-        )
-        .join('\n');
 
     const fullName = readName(getCells);
     if (fullName === '') return null;
 
-    const phone = selectValue(
-      'phone',
-      getValueCells('phone').flatMap(({ text }) => splitPhones(text).map(checkPhone)),
-    );
-    const email = selectValue(
-      'email',
-      getValueCells('email').flatMap(({ text }) => splitEmails(text).map(checkEmail)),
-    );
-    const birthDate = selectValue(
-      'birthDate',
-      getValueCells('birthDate').map(({ text, column }) =>
-        checkBirthDate(text, column.dateOrder ?? null, context),
-      ),
-    );
-    const skinType = selectValue(
-      'skinType',
-      getValueCells('skinType').map(({ text }) => checkSkinType(text)),
-    );
-
-    const warnings = [phone, email, birthDate, skinType].flatMap((result) => result.warnings);
+    const { warnings, ...singleValues } = readSingleValues(getCells, context);
     if (surplusCells.length > 0) {
       const value = cleanText(surplusCells.join(', '));
       warnings.push({ kind: 'surplusCells', field: 'notes', value });
     }
+    const contraindications = joinCells(getCells('contraindications').filter(isContraindication));
     const input = {
+      ...singleValues,
       fullName: fitText('fullName', fullName, warnings),
-      phone: phone.value,
-      email: email.value,
-      birthDate: birthDate.value,
-      skinType: skinType.value,
       allergies: readAllergies(cells, allergyColumns).map(({ substance, details }) => ({
         substance,
         details: fitText('allergies', details, warnings),
       })),
-      contraindications: fitText('contraindications', readText('contraindications'), warnings),
-      skinCondition: fitText('skinCondition', readText('skinCondition'), warnings),
+      contraindications: fitText('contraindications', contraindications, warnings),
+      skinCondition: fitText('skinCondition', joinCells(getCells('skinCondition')), warnings),
     };
-    const notes = buildNotes(readText('notes'), warnings, context.t);
+    const notes = buildNotes(joinCells(getCells('notes')), warnings, context.t);
     return { values: v.parse(schema, { ...input, notes }), warnings };
   };
 }

@@ -45,6 +45,8 @@ export interface SourceTable {
   format: 'csv' | 'vCard';
   columns: SourceColumn[];
   rows: SourceRow[];
+  /** The non-empty rows above the header, which are not imported. */
+  titleRowCount: number;
 }
 
 export function isNameField(field: ImportField | null): boolean {

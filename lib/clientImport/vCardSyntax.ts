@@ -27,8 +27,8 @@ function parseProperties(cardText: string): VCardProperty[] {
   for (const line of cardText.split(/\r*\n|\r/)) {
     if (/^END:VCARD/i.test(line)) break;
     const previous = properties.at(-1);
-    if (previous && isQuotedPrintable(previous) && previous.rawValue.endsWith('=')) {
-      previous.rawValue = previous.rawValue.slice(0, -1) + line;
+    if (previous && isQuotedPrintable(previous) && previous.rawValue.trimEnd().endsWith('=')) {
+      previous.rawValue = previous.rawValue.trimEnd().slice(0, -1) + line;
     } else if (previous && /^[ \t]/.test(line)) {
       previous.rawValue += line.slice(1);
     } else {
