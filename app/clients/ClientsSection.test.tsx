@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { deleteClient, loadClient } from '@/lib/clients/clients';
+import { loadClient } from '@/lib/clients/clients';
 import {
   flushUpdates,
   launchApp,
@@ -156,9 +156,16 @@ describe('Client detail', () => {
     expect(await screen.findByText('No clients yet')).toBeOnTheScreen();
   });
 
-  test('says so when the open client has been deleted', async () => {
-    await openAnna();
-    await act(() => deleteClient(workspace, clientId));
+  test('says so when its client was deleted in another section', async () => {
+    await addVisit(workspace, { clientId });
+    await launchApp(workspace);
+    await press(/^10:00.*Anna Schneider/);
+    await press(/^Anna Schneider/, 'link');
+    await openSection('Clients');
+    await press(/^Anna Schneider/);
+    await selectMenuItem('More actions', 'Delete client');
+    await press('Delete');
+    await openSection('Schedule');
     expect(await screen.findByText('This client has been deleted')).toBeOnTheScreen();
   });
 
