@@ -203,6 +203,18 @@ describe('a tap on a reminder', () => {
     expect(await screen.findByText('Patch test first')).toBeOnTheScreen();
   });
 
+  test('keeps the card of another visit below its own', async () => {
+    const workspace = await launchWithReminder();
+    const otherVisitId = await addVisit(workspace, { noteBefore: 'Bring a hat' });
+    await emitEvent(() => workspace.services.notifications.tap(workspace.identifier));
+    await emitEvent(() => workspace.services.notifications.tap(`visit-${otherVisitId}`));
+    await screen.findByText('Bring a hat');
+
+    await press('Back');
+
+    expect(await screen.findByText('Patch test first')).toBeOnTheScreen();
+  });
+
   test('gives a message for a deleted visit', async () => {
     const { services, database, identifier } = await launchWithReminder();
     await database.orm.delete(visits);
