@@ -84,9 +84,9 @@ export const clients = defineTranslations({
   uk: {
     add: 'Додати клієнта',
     addFirst: 'Додати першого клієнта',
-    import: 'Імпортувати клієнтів',
+    import: 'Імпорт клієнтів',
     importShort: 'Імпорт',
-    search: 'Ім’я, телефон, пошта, партія',
+    search: 'Ім’я, тел., пошта, партія',
     filterLabel: 'Яких клієнтів показати',
     filter: { all: 'Усі', due: 'На повтор', birthdays: 'Іменинники' },
     allergyBadge: 'Алергія',
@@ -174,7 +174,7 @@ export const clients = defineTranslations({
     addFirst: 'Dodaj pierwszego klienta',
     import: 'Importuj klientów',
     importShort: 'Import',
-    search: 'Nazwisko, tel., e-mail, partia',
+    search: 'Imię, tel., e-mail, partia',
     filterLabel: 'Których klientów pokazać',
     filter: { all: 'Wszyscy', due: 'Do umówienia', birthdays: 'Urodziny' },
     allergyBadge: 'Alergia',
@@ -200,10 +200,10 @@ export const clients = defineTranslations({
       emptyTitle: 'Brak urodzin w ciągu 30 dni',
       emptyText: 'Dodaj klientom daty urodzenia, aby wiedzieć, komu złożyć życzenia.',
     },
-    lot: { title: 'Partia {{lotNumber}}', otherMatches: 'Nazwisko, telefon lub e-mail' },
+    lot: { title: 'Partia {{lotNumber}}', otherMatches: 'Imię, telefon lub e-mail' },
     picker: {
       title: 'Wybierz klienta',
-      search: 'Nazwisko, telefon lub e-mail',
+      search: 'Imię, telefon lub e-mail',
       emptyText: 'Dodaj klienta, aby umówić wizytę.',
     },
     form: {

@@ -8,7 +8,7 @@ import { loadThumbnailMarks, type ThumbnailMark } from '@/lib/faceMaps/thumbnail
 import type { Workspace } from '@/lib/workspace';
 import type { LocalDateTime } from '@/utils/localDate';
 
-export interface VisitTotals {
+interface VisitTotals {
   /** Visits of every status. The other values count completed visits only. */
   visitCount: number;
   completedCount: number;
