@@ -65,6 +65,13 @@ export function RestoreConfirmation({
         <Text>{t(deviceCounts === null ? 'restore.keepsUnreadable' : 'restore.replaces')}</Text>
       </ScrollView>
       <ModalFooter>
+        <Button
+          label={t(replacesClients ? 'restore.replace' : 'restore.confirm')}
+          icon="backup-restore"
+          variant={replacesClients ? 'destructive' : 'primary'}
+          onPress={onConfirm}
+        />
+        {/* Last, so that a double tap on the Backup screen's Done cannot confirm the restore. */}
         {onBackUpFirst && (
           <Button
             label={t('restore.backUpFirst')}
@@ -73,12 +80,6 @@ export function RestoreConfirmation({
             onPress={onBackUpFirst}
           />
         )}
-        <Button
-          label={t(replacesClients ? 'restore.replace' : 'restore.confirm')}
-          icon="backup-restore"
-          variant={replacesClients ? 'destructive' : 'primary'}
-          onPress={onConfirm}
-        />
       </ModalFooter>
     </>
   );
