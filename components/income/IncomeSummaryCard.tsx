@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AmountRow } from '@/components/income/AmountRow';
 import { ChangeChip } from '@/components/income/ChangeChip';
 import { IncomeChart } from '@/components/income/IncomeChart';
+import { IncomeTotal } from '@/components/income/IncomeTotal';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
-import { SPACING, TEXT_STYLES } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useClock';
 import { findPeakBucket, formatBucketDate } from '@/lib/income/buckets';
@@ -20,9 +21,6 @@ interface IncomeSummaryCardProps {
   report: IncomeReport;
   onShiftPeriod: (step: -1 | 1) => void;
 }
-
-/** The number of characters that fit the card at the full figure size on a 360 dp screen. */
-const FULL_SIZE_FIGURE_LENGTH = 9;
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
@@ -37,17 +35,11 @@ const styles = StyleSheet.create({
   chart: { marginTop: SPACING.md, marginBottom: SPACING.xs },
 });
 
-function getFigureStyle(text: string): TextStyle {
-  const scale = Math.min(1, FULL_SIZE_FIGURE_LENGTH / text.length);
-  return { fontSize: Math.floor(TEXT_STYLES.figure.fontSize * scale) };
-}
-
 export function IncomeSummaryCard({ report, onShiftPeriod }: IncomeSummaryCardProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
   const { range, buckets, granularity, visitCount, previousTotalMinor } = report;
-  const totalText = formats.formatMoney(report.totalMinor);
   const changePercent = getChangePercent(report);
   const averageMinor = getAverageMinor(report);
   // A single day has no chart.
@@ -77,16 +69,7 @@ export function IncomeSummaryCard({ report, onShiftPeriod }: IncomeSummaryCardPr
           onPress={() => onShiftPeriod(1)}
         />
       </View>
-      <Text
-        variant="figure"
-        role="heading"
-        aria-label={t('income.total', { amount: totalText })}
-        isTabular
-        maxFontSizeMultiplier={1}
-        style={getFigureStyle(totalText)}
-      >
-        {totalText}
-      </Text>
+      <IncomeTotal totalMinor={report.totalMinor} />
       <View style={styles.countRow}>
         <Text variant="secondary" color="textSecondary">
           {t('income.completedCount', { count: visitCount })}

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
@@ -10,6 +10,7 @@ interface ProcedureListProps {
   procedures: Procedure[];
   renderRow: (procedure: Procedure) => ReactElement;
   bottomPadding: number;
+  ref?: Ref<FlashListRef<Procedure>>;
 }
 
 /** Half of the gap between two rows or columns. */
@@ -22,9 +23,11 @@ export function ProcedureList({
   procedures,
   renderRow,
   bottomPadding,
+  ref,
 }: ProcedureListProps): ReactElement {
   return (
     <FlashList
+      ref={ref}
       data={procedures}
       numColumns={useIsWideLayout() ? 2 : 1}
       keyExtractor={({ id }) => id}

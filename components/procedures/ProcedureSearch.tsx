@@ -1,4 +1,5 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,10 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { SPACING } from '@/constants/tokens';
+import type { Procedure } from '@/lib/database/schema';
 import { filterProcedures } from '@/lib/procedures/procedures';
 import { cleanLine } from '@/utils/text';
 
-interface ProcedureSearchProps extends ComponentProps<typeof ProcedureList> {
+interface ProcedureSearchProps extends Omit<ComponentProps<typeof ProcedureList>, 'ref'> {
   onAdd: (initialName?: string) => void;
 }
 
@@ -27,6 +29,12 @@ export function ProcedureSearch({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = filterProcedures(procedures, query);
+  const listRef = useRef<FlashListRef<Procedure>>(null);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   if (procedures.length === 0) {
     return (
@@ -38,10 +46,14 @@ export function ProcedureSearch({
   return (
     <>
       <View style={styles.search}>
-        <SearchInput placeholder={t('procedures.search')} value={query} onChangeText={setQuery} />
+        <SearchInput
+          placeholder={t('procedures.search')}
+          value={query}
+          onChangeText={changeQuery}
+        />
       </View>
       {matches.length > 0 ? (
-        <ProcedureList {...listProps} procedures={matches} />
+        <ProcedureList {...listProps} ref={listRef} procedures={matches} />
       ) : (
         // Inline at the top, so that the keyboard does not cover the button.
         <ScrollView keyboardShouldPersistTaps="handled">

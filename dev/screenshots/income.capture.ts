@@ -28,6 +28,7 @@ test('income', async ({ app, capture }) => {
 test('income with a seven-digit total', async ({ app, capture }) => {
   await app.open('extreme');
   await app.openSection('Income');
+  await app.findText(app.t('income.byProcedure')).waitFor();
   await capture('income-extreme');
 
   await app.findText(app.t('income.byProcedure')).evaluate((title) => title.scrollIntoView());

@@ -4,7 +4,7 @@ import { getYear } from '@/lib/income/periods';
 import type { LocalDate } from '@/utils/localDate';
 
 /** Spans `bucketCount` adjacent bars and names the first of them. */
-export interface AxisLabel {
+interface AxisLabel {
   date: LocalDate;
   bucketCount: number;
   /** The label, then the enclosing month or year where that changes. Empty if nothing fits. */

@@ -26,7 +26,7 @@ export function getYearRange(year: number): DateRange {
   return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
 
-export function isSameRange(first: DateRange, second: DateRange): boolean {
+function isSameRange(first: DateRange, second: DateRange): boolean {
   return first.from === second.from && first.to === second.to;
 }
 
