@@ -18,6 +18,7 @@ const SOURCES = [
 ] as const;
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
   sources: { gap: SPACING.lg, padding: SPACING.lg },
   source: { flexDirection: 'row', gap: SPACING.md },
 });
@@ -26,13 +27,18 @@ export function ImportIntro({ onPickFile }: { onPickFile: () => void }): ReactEl
   const { t } = useTranslation();
   return (
     <>
-      <ScrollView contentContainerStyle={layoutStyles.formContent} alwaysBounceVertical={false}>
-        <EmptyState
-          isInline
-          icon="file-import"
-          title={t('clientImport.intro.title')}
-          text={t('clientImport.intro.text')}
-        />
+      <ScrollView
+        contentContainerStyle={[layoutStyles.formContent, styles.content]}
+        alwaysBounceVertical={false}
+      >
+        <View>
+          <EmptyState
+            isInline
+            icon="file-import"
+            title={t('clientImport.intro.title')}
+            text={t('clientImport.intro.text')}
+          />
+        </View>
         <Card style={styles.sources}>
           {SOURCES.map(({ name, icon }) => (
             <View key={name} accessible style={styles.source}>

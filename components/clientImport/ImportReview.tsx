@@ -1,15 +1,15 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FileCard } from '@/components/clientImport/FileCard';
 import { ImportProgressDialog } from '@/components/clientImport/ImportProgressDialog';
 import type { ImportSummary } from '@/components/clientImport/ImportSuccess';
+import { NameColumnPrompt } from '@/components/clientImport/NameColumnPrompt';
 import { ReviewFooter } from '@/components/clientImport/ReviewFooter';
 import { ReviewList, type RowStatus } from '@/components/clientImport/ReviewList';
 import { ReviewNotices } from '@/components/clientImport/ReviewNotices';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { BORDER_WIDTHS } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
@@ -71,7 +71,7 @@ function ReviewContent({
   onImported,
 }: ReviewContentProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const { progress, runImport } = useImportRun();
   const [isMappingOpen, setIsMappingOpen] = useState(isWide || !hasNameColumn(table));
@@ -113,7 +113,7 @@ function ReviewContent({
     <>
       <View style={styles.panes}>
         {isWide && (
-          <View style={styles.sidePane}>
+          <View style={[styles.sidePane, { paddingBottom: bottom }]}>
             <ScrollView contentContainerStyle={layoutStyles.formContent}>{fileCard}</ScrollView>
           </View>
         )}
@@ -140,10 +140,7 @@ function ReviewContent({
               />
             </ReviewList>
           ) : (
-            <ScrollView contentContainerStyle={layoutStyles.formContent}>
-              <Notice tone="warning" text={t('clientImport.nameColumnMissing')} />
-              {!isWide && fileCard}
-            </ScrollView>
+            <NameColumnPrompt>{!isWide && fileCard}</NameColumnPrompt>
           )}
           <ReviewFooter
             selectedCount={selectedRows.length}

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.sm },
   header: { paddingBottom: SPACING.sm },
   row: { paddingTop: 0, paddingBottom: SPACING.sm },
-  selection: { flexWrap: 'wrap', justifyContent: 'space-between', marginVertical: -SPACING.sm },
+  selection: { marginVertical: -SPACING.sm },
 });
 
 function SelectionBar({
@@ -49,7 +49,7 @@ function SelectionBar({
   const selectsAll = selectedCount === 0;
   return (
     <View style={[layoutStyles.row, styles.selection]}>
-      <Text variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary" style={layoutStyles.fill}>
         {t('clientImport.selectedCount', {
           selectedCount: formatNumber(selectedCount),
           totalCount: formatNumber(newRows.length),

@@ -63,16 +63,16 @@ export function createDuplicateIndex(storedClients: KnownClient[]): DuplicateInd
 }
 
 /** The allergies and contraindications that skipping `duplicate` would lose. */
-export function listMissingAlerts(duplicate: KnownClient, original: KnownClient): string[] {
+export function listMissingAlerts(duplicate: ClientValues, original: KnownClient): string[] {
   const knownKeys = original.allergies.map(({ substance }) => buildUniquenessKey(substance));
-  const missingSubstances = duplicate.allergies
-    .map(({ substance }) => substance)
-    .filter((substance) => !knownKeys.includes(buildUniquenessKey(substance)));
+  const missingAllergies = duplicate.allergies
+    .filter(({ substance }) => !knownKeys.includes(buildUniquenessKey(substance)))
+    .map(({ substance, details }) => (details === null ? substance : `${substance} (${details})`));
 
   const { contraindications } = duplicate;
   const knownText = buildUniquenessKey(original.contraindications ?? '');
   if (contraindications === null || knownText.includes(buildUniquenessKey(contraindications))) {
-    return missingSubstances;
+    return missingAllergies;
   }
-  return [...missingSubstances, contraindications];
+  return [...missingAllergies, contraindications];
 }

@@ -47,6 +47,11 @@ test('a duplicate names the allergies and contraindications that the client lack
   expect(duplicateRows[0].missingAlerts).toEqual(['Latex', 'Pregnancy']);
 });
 
+test('a missing allergy is named with its details', async () => {
+  const { duplicateRows } = await reviewAgainstMarta('Marta Nowak;;;;Latex (rash)');
+  expect(duplicateRows[0].missingAlerts).toEqual(['Latex (rash)']);
+});
+
 test('a row without a name is rejected with its number', async () => {
   const { rejectedRows } = await reviewLines([HEADER, 'Anna', ' ;600111222']);
   expect(rejectedRows).toMatchObject([{ rowNumber: 3, cells: ['600111222'] }]);
