@@ -8,7 +8,7 @@ import { createTrialWorkspace, createWorkspace } from '@/tests/support/workspace
 import { toInstant } from '@/utils/localDate';
 
 const TRIAL_BANNER = 'Free trial: 14 days left';
-const READ_ONLY_BANNER = 'Read-only: subscribe to make changes';
+const READ_ONLY_BANNER = 'Read-only mode';
 const PURCHASE_REPLY = {
   outcome: 'purchased',
   entitlement: { active: true, plan: 'yearly', expiresAt: '2028-01-12T07:00:00.000Z' },

@@ -17,7 +17,7 @@ export function AccessBanner(): ReactElement | null {
       <Notice
         tone="warning"
         icon="lock"
-        text={t('access.readOnlyBanner')}
+        text={t('access.readOnly')}
         onPress={() => navigation.navigate('Paywall', { reason: 'readOnly' })}
       />
     );

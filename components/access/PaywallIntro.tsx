@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { RootStackParams } from '@/app/navigation/routes';
 import { FaceMapThumbnail } from '@/components/faceMaps/FaceMapThumbnail';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { MARK_COLORS } from '@/constants/faceMaps';
@@ -16,8 +15,6 @@ interface PaywallIntroProps {
   reason: RootStackParams['Paywall']['reason'];
   illustrationWidth: number;
 }
-
-const BENEFITS = ['unlimited', 'offline', 'readable'] as const;
 
 const ILLUSTRATION_MARKS = [
   { x: 0.42, y: 0.27 },
@@ -31,7 +28,7 @@ const styles = StyleSheet.create({
   illustration: { padding: 0, overflow: 'hidden' },
 });
 
-/** Why the Paywall opened, and what a subscription gives. */
+/** Why the Paywall opened. */
 export function PaywallIntro({ reason, illustrationWidth }: PaywallIntroProps): ReactElement {
   const { t } = useTranslation();
   return (
@@ -52,14 +49,6 @@ export function PaywallIntro({ reason, illustrationWidth }: PaywallIntroProps): 
       <Text color="textSecondary">
         {t(`access.reason.${reason}`, { limit: TRIAL_CLIENT_LIMIT })}
       </Text>
-      {BENEFITS.map((benefit) => (
-        <View key={benefit} style={layoutStyles.row}>
-          <Icon name="checkbox-marked" />
-          <Text variant="bodyStrong" style={layoutStyles.fill}>
-            {t(`access.benefit.${benefit}`)}
-          </Text>
-        </View>
-      ))}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { RootStackParams } from '@/app/navigation/routes';
 import { PaywallActions } from '@/components/access/PaywallActions';
+import { PaywallBenefits } from '@/components/access/PaywallBenefits';
 import { PaywallIntro } from '@/components/access/PaywallIntro';
 import { PlanOptions } from '@/components/access/PlanOptions';
 import { PlansPlaceholder } from '@/components/access/PlansPlaceholder';
@@ -13,6 +14,9 @@ import type { PlanId } from '@/constants/enums';
 import { MAX_FORM_WIDTH, SPACING } from '@/constants/tokens';
 import { usePlans, useStoreActions } from '@/hooks/useAccessStore';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+
+/** Below this height, at a font scale of 1, the benefits would push Subscribe off the screen. */
+const MIN_FULL_OFFER_HEIGHT = 760;
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
@@ -32,7 +36,9 @@ const styles = StyleSheet.create({
 /** The reason, the plans and the store's actions: bottom-anchored on a phone, else centred. */
 export function PaywallOffer({ reason }: RootStackParams['Paywall']): ReactElement {
   const isWide = useIsWideLayout();
-  const isPhone = useWindowDimensions().width < MAX_FORM_WIDTH;
+  const { width, height, fontScale } = useWindowDimensions();
+  const isPhone = width < MAX_FORM_WIDTH;
+  const isShort = height / fontScale < MIN_FULL_OFFER_HEIGHT;
   const insets = useSafeAreaInsets();
   const { data: plans, isError, isFetching, refetch } = usePlans();
   const storeActions = useStoreActions();
@@ -67,15 +73,20 @@ export function PaywallOffer({ reason }: RootStackParams['Paywall']): ReactEleme
       {isPhone ? (
         <View style={styles.phone}>
           <View style={styles.phoneOffer}>
-            <PaywallIntro reason={reason} illustrationWidth={96} />
+            <View style={layoutStyles.stack}>
+              <PaywallIntro reason={reason} illustrationWidth={96} />
+              {!isShort && <PaywallBenefits />}
+            </View>
             {planOptions}
           </View>
           {actions}
+          {isShort && <PaywallBenefits />}
         </View>
       ) : (
         <View style={[styles.tablet, isWide && styles.wideTablet]}>
-          <View style={isWide && layoutStyles.fill}>
+          <View style={[layoutStyles.stack, isWide && layoutStyles.fill]}>
             <PaywallIntro reason={reason} illustrationWidth={150} />
+            <PaywallBenefits />
           </View>
           <View style={isWide && layoutStyles.fill}>
             <Card style={styles.tabletOffer}>

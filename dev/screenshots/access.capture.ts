@@ -54,11 +54,11 @@ test('trial', async ({ app, page, capture }) => {
 test('read-only', async ({ app, page, capture }) => {
   const { t } = app;
   await app.open('read-only');
-  await app.find(t('access.readOnlyBanner')).waitFor();
+  await app.find(t('access.readOnly')).waitFor();
   await capture('access-read-only-schedule');
 
   await setStore(page, 'succeed', LONG_DELAY_MS);
-  await app.press(t('access.readOnlyBanner'));
+  await app.press(t('access.readOnly'));
   await capture('paywall-loading');
   await app.press(t('common.close'));
 

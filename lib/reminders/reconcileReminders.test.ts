@@ -5,6 +5,7 @@ import { deviceState, visits } from '@/lib/database/schema';
 import { reconcileReminders } from '@/lib/reminders/reconcileReminders';
 import { setVisitStatus } from '@/lib/visits/visits';
 import { deferNextReply } from '@/tests/support/deferred';
+import { listPlanSteps } from '@/tests/support/queryPlans';
 import { addClient, buildClientValues } from '@/tests/support/records';
 import {
   addRemindedVisit,
@@ -183,19 +184,12 @@ test('one rejected request does not stop the others', async () => {
 test('no statement scans the visits', async () => {
   const visitId = await addRemindedVisit(workspace);
   await addDailyVisits(2);
-  const { statements } = workspace.services.databaseDriver;
-  statements.length = 0;
-  await reconcileReminders(workspace);
-  await setVisitStatus(workspace, visitId, 'cancelled');
-  await reconcileReminders(workspace);
 
-  const planSteps = [];
-  for (const { sql, parameters } of statements.filter(({ sql }) => sql.includes('"visits"'))) {
-    const rows = await workspace.database.runExclusive(({ executeQuery }) =>
-      executeQuery(`explain query plan ${sql}`, parameters),
-    );
-    planSteps.push(...rows.map((row) => row.at(-1)));
-  }
+  const planSteps = await listPlanSteps(workspace, async () => {
+    await reconcileReminders(workspace);
+    await setVisitStatus(workspace, visitId, 'cancelled');
+    await reconcileReminders(workspace);
+  });
 
   expect(planSteps).toContainEqual(expect.stringContaining('visits_reminder_start'));
   expect(planSteps.filter((step) => step.startsWith('SCAN visits'))).toEqual([]);
