@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ModalScreenProps } from '@/app/navigation/routes';
 import { ChooserScreen } from '@/components/photos/ChooserScreen';
@@ -8,12 +9,12 @@ import { Comparison } from '@/components/photos/Comparison';
 import { ComparisonCaption } from '@/components/photos/ComparisonCaption';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { PhotoGroupsGate } from '@/components/photos/PhotoGroupsGate';
-import { PhotoStage } from '@/components/photos/PhotoStage';
+import { ControlGroup, PhotoStage } from '@/components/photos/PhotoStage';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SPACING } from '@/constants/tokens';
+import { MAX_FORM_WIDTH, SPACING } from '@/constants/tokens';
 import { COMPARISON_LAYOUTS, type ComparisonLayout } from '@/lib/photos/comparisonLayout';
 import {
   findPairByIds,
@@ -24,13 +25,18 @@ import {
 } from '@/lib/photos/photoPairs';
 import type { PhotoGroup } from '@/lib/photos/photoQueries';
 
-const styles = StyleSheet.create({ captions: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  // Centred, so that each caption is below its photo.
+  controls: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center', gap: SPACING.md },
+  captions: { flexDirection: 'row', gap: SPACING.sm },
+});
 
 export function PhotoCompareScreen({
   navigation,
   route: { params },
 }: ModalScreenProps<'PhotoCompare'>): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const [layout, setLayout] = useState<ComparisonLayout>('sideBySide');
   const [changingSide, setChangingSide] = useState<PairSide | null>(null);
   const closeScreen = (): void => navigation.goBack();
@@ -40,6 +46,7 @@ export function PhotoCompareScreen({
       <ChooserScreen title={t('photos.compare.chooseTitle')} onClose={() => setChangingSide(null)}>
         <PhotoGrid
           groups={groups}
+          bottomInset={insets.bottom}
           selectedPhotoId={pair[side].id}
           onPressPhoto={(photo) => {
             const [firstPhoto, secondPhoto] = replacePhotoInPair(pair, side, photo);
@@ -53,21 +60,24 @@ export function PhotoCompareScreen({
 
   function renderControls(pair: PhotoPair): ReactElement {
     return (
-      <>
-        <View style={styles.captions}>
-          <ComparisonCaption photo={pair[0]} onPress={() => setChangingSide(0)} />
-          <ComparisonCaption photo={pair[1]} onPress={() => setChangingSide(1)} />
+      <ControlGroup>
+        <View style={styles.controls}>
+          <View style={styles.captions}>
+            <ComparisonCaption photo={pair[0]} onPress={() => setChangingSide(0)} />
+            <ComparisonCaption photo={pair[1]} onPress={() => setChangingSide(1)} />
+          </View>
+
+          <SegmentedControl
+            accessibilityLabel={t('photos.compare.layout')}
+            options={COMPARISON_LAYOUTS.map((value) => ({
+              value,
+              label: t(`photos.compare.${value}`),
+            }))}
+            value={layout}
+            onChange={setLayout}
+          />
         </View>
-        <SegmentedControl
-          accessibilityLabel={t('photos.compare.layout')}
-          options={COMPARISON_LAYOUTS.map((value) => ({
-            value,
-            label: t(`photos.compare.${value}`),
-          }))}
-          value={layout}
-          onChange={setLayout}
-        />
-      </>
+      </ControlGroup>
     );
   }
 

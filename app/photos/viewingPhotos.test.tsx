@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -120,6 +121,17 @@ describe('the viewer', () => {
     expect(listShownLabels()).toEqual(['After photo, 1 Dec 2026, Microneedling']);
   });
 
+  test("stays open when Android's back button closes the list of visits", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openFromVisit(BEFORE_LABEL);
+    await press('Move');
+    const [, navigateBack] = addListener.mock.calls[0];
+
+    act(() => void navigateBack());
+
+    expect(await screen.findByText('Photo 1 of 2')).toBeOnTheScreen();
+  });
+
   test('undoes a move', async () => {
     await openFromVisit(BEFORE_LABEL);
     await press('Move');
@@ -189,7 +201,7 @@ describe('the comparison', () => {
   test("replaces one side with any of the client's photos", async () => {
     await openFromVisit('Compare');
 
-    await press(`Change: ${BEFORE_LABEL}`);
+    await press(`${BEFORE_LABEL}: Change`);
     await press(OLDER_LABEL, 'radio');
     await layOutStage();
 

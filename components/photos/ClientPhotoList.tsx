@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { RetainedScrollProps } from '@/components/clients/useRetainedScroll';
 import { AddPhotoDialog } from '@/components/photos/AddPhotoDialog';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { Button } from '@/components/ui/Button';
@@ -22,12 +23,17 @@ interface ClientPhotoListProps {
   clientId: string;
   /** Scrolls with the photos, above them. */
   header: ReactElement;
+  scrollProps: RetainedScrollProps;
 }
 
 const styles = StyleSheet.create({ summary: { marginBottom: SPACING.xs } });
 
 /** The whole scrolling Photos tab of a client. */
-export function ClientPhotoList({ clientId, header }: ClientPhotoListProps): ReactElement {
+export function ClientPhotoList({
+  clientId,
+  header,
+  scrollProps,
+}: ClientPhotoListProps): ReactElement {
   const { t } = useTranslation();
   const { getDateLabel, getProcedureLabel } = usePhotoLabels();
   const { openViewer, openComparison } = usePhotoNavigation(clientId);
@@ -96,6 +102,7 @@ export function ClientPhotoList({ clientId, header }: ClientPhotoListProps): Rea
           </View>
         }
         emptyView={emptyView}
+        scrollProps={scrollProps}
         renderGroupAction={renderCompareButton}
         onPressPhoto={openViewer}
       />

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { ComparisonViewProps } from '@/components/photos/ComparisonSlider';
 import { PhaseTag } from '@/components/photos/PhaseTag';
 import { ZoomedPhoto } from '@/components/photos/ZoomedPhoto';
-import { RADII } from '@/constants/tokens';
+import { RADII, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import { usePhotoLabels } from '@/hooks/usePhotoLabels';
 import { PANE_GAP } from '@/lib/photos/comparisonLayout';
@@ -15,7 +15,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: PANE_GAP },
   stack: { gap: PANE_GAP },
   pane: { backgroundColor: colors.surfaceVariant, borderRadius: RADII.control, overflow: 'hidden' },
-  tag: { position: 'absolute', left: 0, bottom: 0 },
+  tag: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm },
 }));
 
 function Pane({

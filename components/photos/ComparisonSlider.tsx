@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { PhaseTag } from '@/components/photos/PhaseTag';
 import { ZoomedPhoto } from '@/components/photos/ZoomedPhoto';
 import { Icon } from '@/components/ui/Icon';
-import { BORDER_WIDTHS, MIN_TOUCH_SIZE, RADII } from '@/constants/tokens';
+import { BORDER_WIDTHS, MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/contexts/ThemeContext';
 import type { PhotoAspectRatios } from '@/hooks/usePhotoAspectRatios';
 import type { PhotoZoom } from '@/hooks/usePhotoZoom';
@@ -30,8 +30,8 @@ const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const useStyles = createThemedStyles((colors) => ({
   frame: { borderRadius: RADII.control, overflow: 'hidden' },
   layer: { ...StyleSheet.absoluteFill, backgroundColor: colors.surfaceVariant, overflow: 'hidden' },
-  firstTag: { position: 'absolute', left: 0, bottom: 0 },
-  secondTag: { position: 'absolute', right: 0, bottom: 0 },
+  firstTag: { position: 'absolute', left: SPACING.sm, bottom: SPACING.sm },
+  secondTag: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm },
   divider: {
     position: 'absolute',
     top: 0,

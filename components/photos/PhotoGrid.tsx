@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { RetainedScrollProps } from '@/components/clients/useRetainedScroll';
 import { PhotoTile } from '@/components/photos/PhotoTile';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +17,9 @@ interface PhotoGridProps {
   selectedPhotoId?: string;
   header?: ReactElement;
   emptyView?: ReactElement;
+  /** The safe-area inset, where the screen around the grid does not apply it. */
+  bottomInset?: number;
+  scrollProps?: RetainedScrollProps;
   renderGroupAction?: (group: PhotoGroup) => ReactNode;
   onPressPhoto: (photo: PhotoItem) => void;
 }
@@ -25,8 +28,8 @@ type GridRow =
   | { type: 'heading'; key: string; group: PhotoGroup }
   | { type: 'photos'; key: string; photos: PhotoItem[] };
 
-const MIN_COLUMN_COUNT = 3;
-const MIN_COLUMN_WIDTH = 140;
+/** The window decides, because measuring the grid first would lay out its rows twice. */
+const FOUR_COLUMN_MIN_WINDOW_WIDTH = 600;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
@@ -51,12 +54,13 @@ export function PhotoGrid({
   selectedPhotoId,
   header,
   emptyView,
+  bottomInset = 0,
+  scrollProps,
   renderGroupAction,
   onPressPhoto,
 }: PhotoGridProps): ReactElement {
-  const insets = useSafeAreaInsets();
   const { getDateLabel, getProcedureLabel } = usePhotoLabels();
-  const [columnCount, setColumnCount] = useState(MIN_COLUMN_COUNT);
+  const columnCount = useWindowDimensions().width < FOUR_COLUMN_MIN_WINDOW_WIDTH ? 3 : 4;
 
   function renderRow({ item: row }: { item: GridRow }): ReactElement {
     if (row.type === 'heading') {
@@ -94,23 +98,17 @@ export function PhotoGrid({
   }
 
   return (
-    <View
-      style={layoutStyles.fill}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setColumnCount(Math.max(MIN_COLUMN_COUNT, Math.floor(layout.width / MIN_COLUMN_WIDTH)))
-      }
-    >
-      <FlashList
-        data={buildRows(groups, columnCount)}
-        renderItem={renderRow}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyView}
-        // A new photo's group is inserted at the top, where it has to become visible.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + SPACING.lg }}
-      />
-    </View>
+    <FlashList
+      {...scrollProps}
+      data={buildRows(groups, columnCount)}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyView}
+      // A new photo's group is inserted at the top, where it has to become visible.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ ...styles.content, paddingBottom: bottomInset + SPACING.lg }}
+    />
   );
 }

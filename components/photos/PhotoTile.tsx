@@ -94,7 +94,7 @@ export function ActionTile({
         variant="secondaryStrong"
         color="primary"
         isCentered
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={1}
         style={styles.actionLabel}
       >
         {label}

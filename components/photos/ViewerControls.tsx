@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ControlGroup } from '@/components/photos/PhotoStage';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -75,45 +76,59 @@ export function ViewerControls({
   const { getDateLabel, getProcedureLabel } = usePhotoLabels();
   return (
     <>
-      <View style={layoutStyles.row}>
-        <IconButton
-          icon="chevron-left"
-          accessibilityLabel={t('photos.viewer.previous')}
-          isDisabled={!hasPrevious}
-          onPress={() => onStep(-1)}
-        />
-        <View accessible aria-live="polite" style={layoutStyles.fill}>
-          <Text variant="bodyHeavy" isCentered>
-            {getProcedureLabel(photo)}
-          </Text>
-          <Text variant="secondary" color="textSecondary" isCentered>
-            {getDateLabel(photo)}
-          </Text>
+      <ControlGroup>
+        <View style={layoutStyles.row}>
+          <IconButton
+            icon="chevron-left"
+            accessibilityLabel={t('photos.viewer.previous')}
+            isDisabled={!hasPrevious}
+            onPress={() => onStep(-1)}
+          />
+          <View accessible aria-live="polite" style={layoutStyles.fill}>
+            <Text variant="bodyHeavy" isCentered>
+              {getProcedureLabel(photo)}
+            </Text>
+            <Text variant="secondary" color="textSecondary" isCentered>
+              {getDateLabel(photo)}
+            </Text>
+          </View>
+          <IconButton
+            icon="chevron-right"
+            accessibilityLabel={t('photos.viewer.next')}
+            isDisabled={!hasNext}
+            onPress={() => onStep(1)}
+          />
         </View>
-        <IconButton
-          icon="chevron-right"
-          accessibilityLabel={t('photos.viewer.next')}
-          isDisabled={!hasNext}
-          onPress={() => onStep(1)}
+      </ControlGroup>
+      <ControlGroup>
+        <SegmentedControl
+          accessibilityLabel={t('photos.viewer.tag')}
+          options={PHOTO_PHASES.map((phase) => ({
+            value: phase,
+            label: t(`common.phase.${phase}`),
+          }))}
+          value={photo.phase}
+          onChange={onRetag}
         />
-      </View>
-      <SegmentedControl
-        accessibilityLabel={t('photos.viewer.tag')}
-        options={PHOTO_PHASES.map((phase) => ({ value: phase, label: t(`common.phase.${phase}`) }))}
-        value={photo.phase}
-        onChange={onRetag}
-      />
-      <View style={styles.toolbar}>
-        {onCompare && (
-          <ToolbarButton icon="compare" label={t('photos.compare.title')} onPress={onCompare} />
-        )}
-        <ToolbarButton
-          icon="calendar-arrow-right"
-          label={t('photos.viewer.move')}
-          onPress={onMove}
-        />
-        <ToolbarButton icon="delete" color="error" label={t('common.delete')} onPress={onDelete} />
-      </View>
+      </ControlGroup>
+      <ControlGroup>
+        <View style={styles.toolbar}>
+          {onCompare && (
+            <ToolbarButton icon="compare" label={t('photos.compare.title')} onPress={onCompare} />
+          )}
+          <ToolbarButton
+            icon="calendar-arrow-right"
+            label={t('photos.viewer.move')}
+            onPress={onMove}
+          />
+          <ToolbarButton
+            icon="delete"
+            color="error"
+            label={t('common.delete')}
+            onPress={onDelete}
+          />
+        </View>
+      </ControlGroup>
     </>
   );
 }

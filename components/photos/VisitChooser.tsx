@@ -10,7 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { QueryView } from '@/components/ui/QueryView';
 import { Text } from '@/components/ui/Text';
-import { MAX_FORM_WIDTH, SPACING } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 import { useVisitOptions } from '@/hooks/usePhotos';
 import type { VisitOption } from '@/lib/photos/photoQueries';
@@ -31,13 +31,7 @@ interface OptionRowProps {
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
+  cell: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   emptyText: { padding: SPACING.lg },
 });

@@ -57,7 +57,7 @@ test('photo viewer and comparison', async ({ app, capture }) => {
   await app.press(t('photos.compare.slider'), 'radio');
   await capture('photos-compare-slider');
 
-  await app.press(new RegExp(`^${t('photos.compare.change', { photo: '' })}`));
+  await app.press(new RegExp(`: ${t('photos.compare.change')}$`));
   await capture('photos-compare-chooser');
 
   await app.press(t('common.close'));

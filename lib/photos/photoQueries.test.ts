@@ -3,6 +3,7 @@ import {
   listVisitOptions,
   listVisitPhotos,
 } from '@/lib/photos/photoQueries';
+import { listPlanSteps } from '@/tests/support/queryPlans';
 import { addClient, addPhoto, addVisit } from '@/tests/support/records';
 import { createWorkspace } from '@/tests/support/workspace';
 
@@ -79,16 +80,9 @@ test.each([
   ['listVisitPhotos', listVisitPhotos],
   ['listClientPhotoGroups', listClientPhotoGroups],
   ['listVisitOptions', listVisitOptions],
-])('%s runs one statement that scans no table', async (_name, listRecords) => {
-  const { statements } = workspace.services.databaseDriver;
-  statements.length = 0;
+])('%s scans no table', async (_name, listRecords) => {
+  const steps = await listPlanSteps(workspace, () => listRecords(workspace, 'any-id'));
 
-  await listRecords(workspace, 'any-id');
-
-  expect(statements).toHaveLength(1);
-  const [{ sql, parameters }] = statements;
-  const plan = await workspace.database.runExclusive((connection) =>
-    connection.executeQuery(`explain query plan ${sql}`, parameters),
-  );
-  expect(plan.join('\n')).not.toContain('SCAN');
+  expect(steps).toContainEqual(expect.stringContaining('SEARCH'));
+  expect(steps).not.toContainEqual(expect.stringContaining('SCAN'));
 });
