@@ -24,7 +24,9 @@ export function createBrowserDevice(): BrowserDevice {
     getLocale() {
       const locale = device.getLocale();
       const currencyCode = locale.regionCode && (REGION_CURRENCIES[locale.regionCode] ?? 'EUR');
-      return { ...locale, currencyCode };
+      // expo-localization reports no hour cycle in Chromium.
+      const timeFormat = new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' });
+      return { ...locale, currencyCode, uses24HourClock: !timeFormat.resolvedOptions().hour12 };
     },
     openSystemSettings: async () => settingsRequests.emit(),
     async setAppearance(colorScheme, backgroundColor) {
