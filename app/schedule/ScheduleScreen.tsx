@@ -7,7 +7,7 @@ import { TodayNotices } from '@/components/schedule/TodayNotices';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { QueryView } from '@/components/ui/QueryView';
 import { useToday } from '@/hooks/useClock';
-import { useScheduleDay } from '@/hooks/useSchedule';
+import { useOverdueVisitCount, useScheduleDay } from '@/hooks/useSchedule';
 import type { LocalDate } from '@/utils/localDate';
 
 interface SelectedDayProps {
@@ -19,16 +19,20 @@ interface SelectedDayProps {
 function SelectedDay({ selectedDate, revealedVisitId }: SelectedDayProps): ReactElement {
   const today = useToday();
   const dayQuery = useScheduleDay(selectedDate);
+  // The rows wait for the notice above them, which would otherwise push them down.
+  const isNoticePending = useOverdueVisitCount(today).isPending;
   return (
     <QueryView query={dayQuery}>
-      {(day) => (
-        <DayAgenda
-          key={day.date}
-          day={day}
-          revealedVisitId={revealedVisitId}
-          notices={day.date === today && <TodayNotices today={today} />}
-        />
-      )}
+      {(day) =>
+        !isNoticePending && (
+          <DayAgenda
+            key={day.date}
+            day={day}
+            revealedVisitId={revealedVisitId}
+            notices={day.date === today && <TodayNotices today={today} />}
+          />
+        )
+      }
     </QueryView>
   );
 }

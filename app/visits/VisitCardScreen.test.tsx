@@ -169,10 +169,12 @@ describe('deleting', () => {
     expect(screen.getByText('Tuesday · 1 visit')).toBeOnTheScreen();
   });
 
-  test('the client leaves a message on the open card', async () => {
-    await press(/Marta Nowak/, 'link');
+  test('the client in another section leaves a message on the open card', async () => {
+    await openSection('Clients');
+    await press(/^Marta Nowak/);
     await selectMenuItem('More actions', 'Delete client');
-    await press(/^Delete/);
+    await press('Delete');
+    await openSection('Schedule');
     expect(await screen.findByText('This visit has been deleted')).toBeOnTheScreen();
   });
 });

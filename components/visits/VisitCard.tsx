@@ -26,9 +26,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACING.sm,
   },
+  // The facts take the spare width of a shared line. On a line of its own the button fills it.
+  facts: { flexGrow: 1000, flexShrink: 1 },
+  bookAgain: { flexGrow: 1 },
 });
 
 export function VisitCard({
@@ -62,8 +64,12 @@ export function VisitCard({
       <VisitHeader details={details} isWide={isWide} onEdit={openForm} />
       <VisitSummary details={details} columnWidth={columnWidth} />
       <View style={styles.factsRow}>
-        <VisitFacts details={details} />
-        <BookAgainButton details={details} />
+        <View style={styles.facts}>
+          <VisitFacts details={details} />
+        </View>
+        <View style={styles.bookAgain}>
+          <BookAgainButton details={details} />
+        </View>
       </View>
       <VisitFaceMaps visitId={visit.id} />
       <View style={isWide ? layoutStyles.columns : layoutStyles.stack}>

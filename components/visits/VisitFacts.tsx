@@ -10,7 +10,7 @@ import type { VisitDetails } from '@/lib/visits/visitDetails';
 import { isOnBirthday } from '@/lib/visits/visitTimes';
 
 const styles = StyleSheet.create({
-  facts: { flexShrink: 1, gap: SPACING.xs },
+  facts: { gap: SPACING.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   text: { flexShrink: 1 },
 });

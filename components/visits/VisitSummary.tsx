@@ -21,12 +21,21 @@ interface VisitSummaryProps {
   columnWidth: number | null;
 }
 
+/** A longer allergy panel takes the full width, where it needs half as many lines. */
+const MAX_COLUMN_PANEL_LENGTH = 110;
+
 const styles = StyleSheet.create({
   // It widens when the status labels of a language need more than half of the pane.
   leadingColumn: { maxWidth: '60%', gap: SPACING.md, justifyContent: 'center' },
-  leadingColumnBesidePanel: { justifyContent: 'flex-start' },
   allergyPanel: { flexGrow: 1 },
 });
+
+/** False also for a client without an allergy panel. */
+function fitsInColumn({ allergies, contraindications }: VisitDetails['client']): boolean {
+  const texts = allergies.flatMap(({ substance, details }) => [substance, details]);
+  const { length } = [...texts, contraindications].join('');
+  return length > 0 && length <= MAX_COLUMN_PANEL_LENGTH;
+}
 
 /** The status buttons, the client's allergies and the visit's time, duration and price. */
 export function VisitSummary({ details, columnWidth }: VisitSummaryProps): ReactElement {
@@ -76,20 +85,17 @@ export function VisitSummary({ details, columnWidth }: VisitSummaryProps): React
       </>
     );
   }
-  const hasAlert = client.allergies.length > 0 || client.contraindications !== null;
+  const isPanelBeside = fitsInColumn(client);
   return (
-    <View style={layoutStyles.columns}>
-      <View
-        style={[
-          styles.leadingColumn,
-          hasAlert && styles.leadingColumnBesidePanel,
-          { minWidth: columnWidth },
-        ]}
-      >
-        {statusControl}
-        {hasAlert && statCard}
+    <>
+      <View style={layoutStyles.columns}>
+        <View style={[styles.leadingColumn, { minWidth: columnWidth }]}>
+          {statusControl}
+          {isPanelBeside && statCard}
+        </View>
+        <View style={layoutStyles.fill}>{isPanelBeside ? allergyPanel : statCard}</View>
       </View>
-      <View style={layoutStyles.fill}>{hasAlert ? allergyPanel : statCard}</View>
-    </View>
+      {!isPanelBeside && allergyPanel}
+    </>
   );
 }

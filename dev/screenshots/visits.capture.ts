@@ -65,6 +65,26 @@ test('visit card', async ({ app, capture }) => {
   await capture('visit-card-completed');
 });
 
+test('visit card faults', async ({ app, capture }) => {
+  const { t } = app;
+  await app.open('demo');
+  await openVisit(app, 'Olena Koval');
+  await app.press(matchSelect(t('visits.noteBefore')));
+  await app.fill(t('visits.noteBefore'), 'Dry skin. '.repeat(1001));
+  await app.findText(t('validation.textTooLong')).scrollIntoViewIfNeeded();
+  await capture('visit-card-note-error');
+  await app.fill(t('visits.noteBefore'), '');
+
+  await app.openSection('Clients');
+  await app.fill(t('clients.search'), 'Olena Koval');
+  await app.press(/^Olena Koval/);
+  await app.press(t('common.moreActions'));
+  await app.press(t('clients.delete.action'), 'menuitem');
+  await app.press(t('common.delete'));
+  await app.openSection('Schedule');
+  await capture('visit-card-deleted');
+});
+
 test('visit edit', async ({ app, capture }) => {
   const { t } = app;
   await app.open('demo');
