@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.sm },
   header: { paddingBottom: SPACING.sm },
   row: { paddingTop: 0, paddingBottom: SPACING.sm },
-  selection: { marginVertical: -SPACING.sm },
+  selection: { marginVertical: -SPACING.xs },
 });
 
 function SelectionBar({

@@ -12,7 +12,7 @@ import {
 import type { DateOrder, SourceColumn, SourceTable } from '@/lib/clientImport/sourceTable';
 import { splitIntoChunks } from '@/utils/arrays';
 
-export interface NewRow extends ParsedClient {
+interface NewRow extends ParsedClient {
   status: 'new';
   rowNumber: number;
 }
