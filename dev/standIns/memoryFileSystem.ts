@@ -1,7 +1,7 @@
 import type { DirectoryEntry, FileSystem } from '@/platform/fileSystem';
 
 /** Contents by absolute path; null marks a directory. */
-export type FileEntries = Map<string, Uint8Array | null>;
+type FileEntries = Map<string, Uint8Array | null>;
 
 export interface MemoryFileSystem extends FileSystem {
   entries: FileEntries;

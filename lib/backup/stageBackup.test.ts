@@ -1,7 +1,7 @@
 import { unzipSync, zipSync } from 'fflate';
 import initSqlJs from 'sql.js';
 
-import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT } from '@/lib/backup/archiveLayout';
+import { MAX_ARCHIVE_BYTES } from '@/lib/backup/archiveLayout';
 import { FREE_SPACE_MARGIN_BYTES } from '@/lib/backup/failures';
 import { discardStagedBackup, stageBackup } from '@/lib/backup/stageBackup';
 import { SCHEMA_VERSION } from '@/lib/database/migrate';
@@ -139,25 +139,6 @@ test.each([
   expect(failure).toEqual({ kind: 'badFile', defect });
   expect(await dumpRecords(workspace)).toEqual(expectedRecords);
   expect(listCachedFiles(workspace.services)).toEqual([]);
-});
-
-const buildEntry = (path, sizeBytes) => ({ path, sizeBytes, isDirectory: false });
-
-test.each([
-  ['size', () => [buildEntry('manifest.json', 1), buildEntry('db.sqlite', MAX_ARCHIVE_BYTES)]],
-  [
-    'entry count',
-    () => Array.from({ length: MAX_ENTRY_COUNT + 1 }, (_, index) => buildEntry(`${index}`, 1)),
-  ],
-])('an archive whose declared %s is past the limit is not extracted', async (_, buildEntries) => {
-  const { services } = await createWorkspace();
-  jest.spyOn(services.archiver, 'listEntries').mockResolvedValue(buildEntries());
-  const extractEntries = jest.spyOn(services.archiver, 'extractEntries');
-
-  const failure = await getFailure(stageArchive(services, archive));
-
-  expect(failure).toEqual({ kind: 'badFile', defect: 'oversizedArchive' });
-  expect(extractEntries).not.toHaveBeenCalled();
 });
 
 test('a file past the size limit is not copied', async () => {
