@@ -4,6 +4,7 @@ import { loadDuePage } from '@/lib/clients/dueClients';
 import { procedures } from '@/lib/database/schema';
 import { addClient, addVisit } from '@/tests/support/records';
 import { createWorkspace } from '@/tests/support/workspace';
+import { addLocalDays } from '@/utils/localDate';
 
 const TODAY = '2027-01-12';
 /** Its seeded repeat interval is 21 days. */
@@ -78,4 +79,16 @@ test('a client stays due after the procedure is archived', async () => {
     .set({ archived: true })
     .where(eq(procedures.name, PEEL));
   expect(await listDueClients()).toMatchObject([{ procedure: { archived: true } }]);
+});
+
+test('pages continue in order from recent due dates to earlier ones', async () => {
+  const expectedDates = Array.from({ length: 90 }, (_, dayCount) => addLocalDays(TODAY, -dayCount));
+  for (const dueDate of expectedDates)
+    await addClientWithPeel(`${addLocalDays(dueDate, -21)}T10:00`);
+
+  const pages = await Promise.all(
+    [0, 40, 80].map((offset) => loadDuePage(workspace, TODAY, offset)),
+  );
+
+  expect(pages.flatMap(({ items }) => items.map(({ dueDate }) => dueDate))).toEqual(expectedDates);
 });

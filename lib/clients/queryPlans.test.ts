@@ -36,10 +36,10 @@ test.each([
   expect(steps).not.toContainEqual(expect.stringMatching(/^SCAN/));
 });
 
-test('the Due list reads visits by client, not by status', async () => {
+test('the Due list reads visits by client or by procedure and date, not by status', async () => {
   const steps = await listPlanSteps(workspace, () => loadDuePage(workspace, '2027-01-12'));
   expect(steps.filter((step) => /^\w+ visits /.test(step))).toEqual([
-    expect.stringContaining('(client_id=?'),
-    expect.stringContaining('(client_id=?'),
+    expect.stringContaining('(procedure_id=? AND start_at>? AND start_at<?)'),
+    ...Array(4).fill(expect.stringContaining('(client_id=?')),
   ]);
 });
