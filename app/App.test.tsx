@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openSection, setWindowSize, TABLET } from '@/tests/support/app';
+import { launchApp, openSection, press, setWindowSize, TABLET } from '@/tests/support/app';
 import { createWorkspace } from '@/tests/support/workspace';
 
 test('opens on Schedule', async () => {
@@ -22,4 +22,18 @@ test('keeps the selected section when the layout becomes wide', async () => {
   setWindowSize(TABLET);
 
   expect(screen.getByRole('tab', { name: 'Income' })).toBeSelected();
+});
+
+test('a screen that throws is replaced by a message, and Try again brings the app back', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const { services } = await launchApp(await createWorkspace());
+  const getNow = jest.spyOn(services.clock, 'getNow').mockReturnValue(new Date(NaN));
+
+  await openSection('Income');
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  getNow.mockRestore();
+  await press('Try again');
+
+  expect(screen.getByRole('tab', { name: 'Schedule' })).toBeSelected();
+  consoleError.mockRestore();
 });

@@ -10,6 +10,9 @@ import { closeWorkspace } from '@/lib/workspace';
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
+/** Three rounds outlast the 32 ms timer that the tab navigator sets after each transition. */
+const FLUSH_ROUND_MS = 16;
+
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
@@ -21,7 +24,7 @@ export function setWindowSize(size) {
 /** Lets pending reads, writes and the renders that follow them finish. */
 export async function flushUpdates() {
   for (let round = 0; round < 3; round += 1) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+    await act(() => new Promise((resolve) => setTimeout(resolve, FLUSH_ROUND_MS)));
   }
 }
 
