@@ -13,7 +13,7 @@ export interface Entitlement {
   expiresAt: string | null;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { outcome: 'purchased'; entitlement: Entitlement }
   | { outcome: 'cancelled' }
   | { outcome: 'refused' };
