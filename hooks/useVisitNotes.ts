@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import * as v from 'valibot';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -21,8 +21,8 @@ export interface NoteDraft {
   changeText: (text: string) => void;
   /** Saves with the editor left open, unless there is an error. */
   autosave: () => void;
-  /** Saves and closes the editor. Resolves to false, with the text kept, if it is not saved. */
-  finishEditing: () => Promise<boolean>;
+  /** Saves and closes the editor. If the text is not saved, the editor stays open with it. */
+  finishEditing: () => Promise<void>;
 }
 
 export interface VisitNotes extends Record<NoteField, NoteDraft> {
@@ -56,11 +56,10 @@ function useNoteDraft(visit: Visit, field: NoteField): NoteDraft {
     return isSaved;
   }
 
-  async function finishEditing(): Promise<boolean> {
+  async function finishEditing(): Promise<void> {
     const isSaved = await saveText();
     // Text typed during the save keeps the editor open.
     if (isSaved) setText((latestText) => (latestText === text ? null : latestText));
-    return isSaved;
   }
 
   function startEditing(): void {
@@ -115,10 +114,20 @@ export function useVisitNotes(visit: Visit): VisitNotes {
   useEffect(() => navigation.addListener('blur', () => handleBlur()), [navigation]);
 
   useDiscardGuard(hasError);
-  usePreventRemove(!hasError && drafts.some((draft) => draft.isUnsaved), async ({ data }) => {
-    const results = await Promise.all(drafts.map((draft) => draft.finishEditing()));
-    if (results.every(Boolean)) navigation.dispatch(data.action);
+
+  // Leaving waits for the save. Only the latest attempt continues, and none after a failed save.
+  const pendingActionRef = useRef<NavigationAction>(null);
+  const isSavePending = !hasError && drafts.some((draft) => draft.isUnsaved);
+  usePreventRemove(isSavePending, ({ data }) => {
+    pendingActionRef.current = data.action;
+    finishEditing();
   });
+  useEffect(() => {
+    const action = pendingActionRef.current;
+    if (action === null || isSavePending) return;
+    pendingActionRef.current = null;
+    if (!hasError) navigation.dispatch(action);
+  }, [isSavePending, hasError, navigation]);
 
   return {
     noteBefore,

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { StatusButton } from '@/components/schedule/StatusButton';
 import { Card } from '@/components/ui/Card';
@@ -23,6 +23,8 @@ interface VisitRowProps {
 }
 
 const MARKER_SIZE = 18;
+/** Fits "10:00 AM", so that names line up whatever the number of digits in the hour. */
+const TIME_12_HOUR_WIDTH = 70;
 
 const useStyles = createThemedStyles((colors) => ({
   // The status chip wraps under the name before the name would.
@@ -39,7 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.md,
     paddingLeft: SPACING.md,
   },
-  times12Hour: { minWidth: 68, paddingTop: 1, gap: 1 },
+  times12Hour: { paddingTop: 1, gap: 1 },
   shrinking: { flexShrink: 1 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   cancelled: { textDecorationLine: 'line-through' },
@@ -54,6 +56,7 @@ export const VisitRow = memo(function VisitRow({
 }: VisitRowProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const formats = useFormats();
   const { formatTime, uses24HourClock } = formats;
   const isCancelled = visit.status === 'cancelled';
@@ -77,7 +80,11 @@ export const VisitRow = memo(function VisitRow({
         onPress={() => onOpen(visit.id)}
         style={styles.body}
       >
-        <View style={!uses24HourClock && styles.times12Hour}>
+        <View
+          style={
+            !uses24HourClock && [styles.times12Hour, { minWidth: TIME_12_HOUR_WIDTH * fontScale }]
+          }
+        >
           <Text variant={uses24HourClock ? 'bodyHeavy' : 'secondaryHeavy'} isTabular>
             {formatTime(visit.startAt)}
           </Text>
