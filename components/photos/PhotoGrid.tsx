@@ -30,6 +30,8 @@ type GridRow =
 
 /** The window decides, because measuring the grid first would lay out its rows twice. */
 const FOUR_COLUMN_MIN_WINDOW_WIDTH = 600;
+/** About one row beyond each edge, because every thumbnail is decoded from a full-size JPEG. */
+const DRAW_DISTANCE = 200;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
@@ -104,6 +106,7 @@ export function PhotoGrid({
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
       // A new photo's group is inserted at the top, where it has to become visible.

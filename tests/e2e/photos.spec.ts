@@ -192,8 +192,9 @@ test('the Photos tab mounts only the photos near the screen', async ({ app }) =>
   expect(await tiles.count()).toBeLessThan(MAX_MOUNTED_PHOTO_COUNT);
 
   await tiles.first().hover();
-  await app.page.mouse.wheel(0, 1500);
+  await app.page.mouse.wheel(0, 10_000);
 
-  await expect(tiles.and(app.page.getByLabel(/Jun 2026,/)).first()).toBeVisible();
+  const oldestPhoto = app.find(/^Before photo, 17 Jan 2026,/);
+  await expect(oldestPhoto).toBeInViewport();
   expect(await tiles.count()).toBeLessThan(MAX_MOUNTED_PHOTO_COUNT);
 });
