@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { DayAgenda } from '@/components/schedule/DayAgenda';
 import { ScheduleHeader } from '@/components/schedule/ScheduleHeader';
-import { TodayNotices } from '@/components/schedule/TodayNotices';
+import { TodayNotices, useHasTodayNotices } from '@/components/schedule/TodayNotices';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { QueryView } from '@/components/ui/QueryView';
 import { useToday } from '@/hooks/useClock';
-import { useOverdueVisitCount, useScheduleDay } from '@/hooks/useSchedule';
+import { useScheduleDay } from '@/hooks/useSchedule';
 import type { LocalDate } from '@/utils/localDate';
 
 interface SelectedDayProps {
@@ -19,17 +19,17 @@ interface SelectedDayProps {
 function SelectedDay({ selectedDate, revealedVisitId }: SelectedDayProps): ReactElement {
   const today = useToday();
   const dayQuery = useScheduleDay(selectedDate);
-  // The rows wait for the notice above them, which would otherwise push them down.
-  const isNoticePending = useOverdueVisitCount(today).isPending;
+  const hasNotices = useHasTodayNotices(today);
   return (
     <QueryView query={dayQuery}>
       {(day) =>
-        !isNoticePending && (
+        // The rows wait for the notices above them, which would otherwise push them down.
+        hasNotices !== undefined && (
           <DayAgenda
             key={day.date}
             day={day}
             revealedVisitId={revealedVisitId}
-            notices={day.date === today && <TodayNotices today={today} />}
+            notices={hasNotices && day.date === today ? <TodayNotices today={today} /> : null}
           />
         )
       }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -30,7 +30,8 @@ interface DayAgendaProps {
   day: ScheduleDay;
   /** The list scrolls to this visit. By default it scrolls to the next one. */
   revealedVisitId: string | undefined;
-  notices: ReactNode;
+  /** With notices the list opens at its top, so that they are seen. */
+  notices: ReactElement | null;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -55,7 +56,7 @@ export function DayAgenda({ day, revealedVisitId, notices }: DayAgendaProps): Re
   const guardWrite = useWriteGuard();
   const accessMode = useAccess()?.mode;
   const [initialNextVisit] = useState(() =>
-    findNextVisit(day.visits, toLocalDateTime(clock.getNow())),
+    notices ? undefined : findNextVisit(day.visits, toLocalDateTime(clock.getNow())),
   );
   const targetVisitId = revealedVisitId ?? initialNextVisit?.id;
   const { scrollViewRef, handleViewportLayout, handleRowLayout } = useScrollToRow(targetVisitId);
