@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { getErrorMessageKey } from '@/lib/errors';
+import { removeLeftoverImages } from '@/lib/photos/leftoverImages';
 import { preparePhotoDirectory, removeOrphanPhotoFiles } from '@/lib/photos/photoFiles';
 import { recoverInterruptedPick, type RecoveredPick } from '@/lib/photos/pickPhotos';
 
-/** The sweep reads every photo row, so it waits until the first screen has loaded its data. */
-const SWEEP_DELAY_MS = 3000;
+/** Orphan removal reads every photo row, so it waits until the first screen has its data. */
+const ORPHAN_REMOVAL_DELAY_MS = 3000;
 
-/** Once per launch: prepares the photo directory, completes an interrupted pick, and sweeps. */
+/** Once per launch: prepares the photo directory, completes a pick, and removes unused files. */
 export function usePhotoMaintenance(): void {
   const workspace = useWorkspace();
   const { t } = useTranslation();
@@ -36,10 +37,11 @@ export function usePhotoMaintenance(): void {
   useEffect(() => {
     const { enqueuePhotoTask, services } = workspace;
     enqueuePhotoTask(() => preparePhotoDirectory(services.fileSystem)).catch(showError);
-    recoverInterruptedPick(workspace).then(showRecovery, showError);
+    const pendingRecovery = recoverInterruptedPick(workspace).then(showRecovery, showError);
+    removeLeftoverImages(services, pendingRecovery).catch(showError);
     const timeoutId = setTimeout(() => {
       enqueuePhotoTask(() => removeOrphanPhotoFiles(workspace)).catch(showError);
-    }, SWEEP_DELAY_MS);
+    }, ORPHAN_REMOVAL_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [workspace]);
 }

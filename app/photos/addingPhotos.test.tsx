@@ -3,7 +3,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createMemoryFileSystem } from '@/dev/standIns/memoryFileSystem';
 import { getPhotoDirectory, getRecordsDirectory } from '@/lib/storagePaths';
 import { launchApp, openSection, press } from '@/tests/support/app';
-import { abandonCamera, listPhotoFileNames, listPhotoRows } from '@/tests/support/photos';
+import {
+  abandonCamera,
+  listPhotoFileNames,
+  listPhotoRows,
+  listTemporaryFileNames,
+} from '@/tests/support/photos';
 import { addClient, addPhoto, addVisit, createJpegBytes } from '@/tests/support/records';
 import { createWorkspace, enterReadOnlyMode } from '@/tests/support/workspace';
 
@@ -157,6 +162,15 @@ describe('at launch', () => {
     expect(services.fileSystem.cloudExcludedPaths).toContain(
       getRecordsDirectory(services.fileSystem),
     );
+  });
+
+  test("the picker's copy from a save that never finished is removed", async () => {
+    services.photoPicker.nextImages = [createJpegBytes()];
+    await services.photoPicker.takePhoto();
+
+    await launchApp(workspace);
+
+    expect(listTemporaryFileNames(workspace)).toEqual([]);
   });
 
   test('a file without a row is removed', async () => {

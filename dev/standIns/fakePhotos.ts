@@ -9,11 +9,19 @@ export interface FakePhotoPicker extends PhotoPicker {
   interruptedImages: Uint8Array[] | null;
 }
 
+const PICKER_DIRECTORY_NAME = 'picked-images';
+const PROCESSOR_DIRECTORY_NAME = 'encoded-images';
+
 let temporaryFileCount = 0;
 
-function createTemporaryPath(fileSystem: MemoryFileSystem): string {
+async function createTemporaryPath(
+  fileSystem: MemoryFileSystem,
+  directoryName: string,
+): Promise<string> {
+  const directory = `${fileSystem.cacheDirectory}/${directoryName}`;
+  await fileSystem.makeDirectory(directory);
   temporaryFileCount += 1;
-  return `${fileSystem.cacheDirectory}/image-${temporaryFileCount}.jpg`;
+  return `${directory}/image-${temporaryFileCount}.jpg`;
 }
 
 /** As on a device, each pick leaves copies in the cache directory that the app must release. */
@@ -21,7 +29,7 @@ export function createFakePhotoPicker(fileSystem: MemoryFileSystem): FakePhotoPi
   async function pickImages(images: Uint8Array[]): Promise<PhotoPickResult> {
     const uris: string[] = [];
     for (const bytes of images) {
-      const path = createTemporaryPath(fileSystem);
+      const path = await createTemporaryPath(fileSystem, PICKER_DIRECTORY_NAME);
       await fileSystem.writeBytes(path, bytes);
       uris.push(fileSystem.toUri(path));
     }
@@ -29,6 +37,7 @@ export function createFakePhotoPicker(fileSystem: MemoryFileSystem): FakePhotoPi
   }
 
   const picker: FakePhotoPicker = {
+    cacheDirectoryName: PICKER_DIRECTORY_NAME,
     nextImages: [],
     isPermissionDenied: false,
     interruptedImages: null,
@@ -47,8 +56,9 @@ export function createFakePhotoPicker(fileSystem: MemoryFileSystem): FakePhotoPi
 /** Copies the image unchanged, and rejects one that lacks the JPEG signature. */
 export function createFakeImageProcessor(fileSystem: MemoryFileSystem): ImageProcessor {
   return {
+    cacheDirectoryName: PROCESSOR_DIRECTORY_NAME,
     async encodeJpeg(sourceUri) {
-      const path = createTemporaryPath(fileSystem);
+      const path = await createTemporaryPath(fileSystem, PROCESSOR_DIRECTORY_NAME);
       await fileSystem.copyFromUri(sourceUri, path);
       const bytes = await fileSystem.readBytes(path);
       if (bytes[0] === 0xff && bytes[1] === 0xd8) return fileSystem.toUri(path);

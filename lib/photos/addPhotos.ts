@@ -50,7 +50,7 @@ async function encodeImage(imageProcessor: ImageProcessor, sourceUri: string): P
   }
 }
 
-/** A failed release must not report a saved photo as lost; the system purges its cache itself. */
+/** A failed release must not report a saved photo as lost; the next launch removes the file. */
 async function releaseUris(fileSystem: FileSystem, uris: string[]): Promise<void> {
   await Promise.allSettled(uris.map((uri) => fileSystem.releaseUri(uri)));
 }

@@ -5,6 +5,7 @@ import type { ImageProcessor } from '@/platform/photos';
 const JPEG_QUALITY = 0.85;
 
 export const imageProcessor: ImageProcessor = {
+  cacheDirectoryName: 'ImageManipulator',
   async encodeJpeg(sourceUri, maxLongEdgePx) {
     const context = ImageManipulator.manipulate(sourceUri);
     // Each holds a decoded bitmap, which garbage collection would free too late for a batch.

@@ -42,7 +42,7 @@ describe('takePhoto', () => {
     expect(imagePicker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
-  test('reports the refused storage permission of Android 7 to 9 as denied', async () => {
+  test('reports the refused storage permission of Android 9 as denied', async () => {
     imagePicker.launchCameraAsync.mockRejectedValue(
       createCodedError('ERR_USER_REJECTED_PERMISSIONS'),
     );

@@ -13,7 +13,7 @@ function toPickResult(result: ImagePickerResult): PhotoPickResult {
   return { outcome: 'picked', uris: result.assets.map((asset) => asset.uri) };
 }
 
-/** On Android 7 to 9 the camera launch also asks for storage, and rejects when that is refused. */
+/** On Android 9 the camera launch also asks for storage, and rejects when that is refused. */
 function isPermissionError(error: unknown): boolean {
   return (
     error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
@@ -21,6 +21,8 @@ function isPermissionError(error: unknown): boolean {
 }
 
 export const photoPicker: PhotoPicker = {
+  cacheDirectoryName: 'ImagePicker',
+  cacheDirectoryName: 'ImagePicker',
   async takePhoto() {
     const permission = await requestCameraPermissionsAsync();
     if (!permission.granted) return { outcome: 'denied' };
