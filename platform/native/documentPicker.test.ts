@@ -1,5 +1,4 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Platform } from 'react-native';
 
 import { documentPicker } from '@/platform/native/documentPicker';
 
@@ -7,14 +6,14 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const CANCELLED_RESULT = { canceled: true, assets: null };
 
-test('accepts any type, and lets only iOS copy the file', async () => {
+test('accepts any type, and requests no additional copy of the file', async () => {
   getDocumentAsync.mockResolvedValue(CANCELLED_RESULT);
 
   await documentPicker.pickDocument();
 
   expect(getDocumentAsync).toHaveBeenLastCalledWith({
     type: '*/*',
-    copyToCacheDirectory: Platform.OS === 'ios',
+    copyToCacheDirectory: false,
   });
 });
 

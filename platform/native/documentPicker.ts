@@ -1,5 +1,4 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '@/platform/documents';
 
@@ -8,8 +7,9 @@ export const documentPicker: DocumentPicker = {
     const result = await getDocumentAsync({
       // Providers report inconsistent MIME types, so callers validate the content.
       type: '*/*',
-      // Android would copy on the UI thread; its `content://` URI is copied by the caller.
-      copyToCacheDirectory: Platform.OS !== 'android',
+      // The library would copy on the UI thread. On iOS the picker already returns a temporary
+      // copy, which the library would leave behind; on Android the caller reads a `content://` URI.
+      copyToCacheDirectory: false,
     });
     const asset = result.assets?.[0];
     return asset ? { uri: asset.uri, name: asset.name, sizeBytes: asset.size ?? null } : null;
