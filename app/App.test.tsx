@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { launchApp, openSection, press, setWindowSize, TABLET } from '@/tests/support/app';
 import { createWorkspace } from '@/tests/support/workspace';
@@ -22,6 +24,19 @@ test('keeps the selected section when the layout becomes wide', async () => {
   setWindowSize(TABLET);
 
   expect(screen.getByRole('tab', { name: 'Income' })).toBeSelected();
+});
+
+test('a modal measures its own safe area on iOS, where the root view is detached', async () => {
+  await launchApp(await createWorkspace());
+  await openSection('Clients');
+
+  await press('Add first client');
+
+  const [, ...screenProviders] = screen.UNSAFE_getAllByType(SafeAreaProvider);
+  const hasOwnProvider = screenProviders.some((provider) =>
+    within(provider).queryByLabelText('Full name'),
+  );
+  expect(hasOwnProvider).toBe(Platform.OS === 'ios');
 });
 
 test('a screen that throws is replaced by a message, and Try again brings the app back', async () => {

@@ -1,7 +1,9 @@
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { PaywallScreen } from '@/app/access/PaywallScreen';
 import { BackgroundTasks } from '@/app/BackgroundTasks';
@@ -23,14 +25,22 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 const RootStack = createNativeStackNavigator<RootStackParams>();
 
+/**
+ * iOS detaches the root view from the window under a full-screen modal, so the root provider
+ * cannot report the insets after a rotation. There, each root screen measures its own.
+ */
+const ScreenInsetsProvider = Platform.OS === 'ios' ? SafeAreaProvider : Fragment;
+
 /** iOS presents a modal above the root view, so each root screen hosts its own overlays. */
 function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
   return (
-    <Portal.Host>
-      {children}
-      {isFocused && <FeedbackOverlay />}
-    </Portal.Host>
+    <ScreenInsetsProvider>
+      <Portal.Host>
+        {children}
+        {isFocused && <FeedbackOverlay />}
+      </Portal.Host>
+    </ScreenInsetsProvider>
   );
 }
 
