@@ -1,6 +1,12 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -27,6 +33,13 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.5 },
 });
+
+/** On Android, `impactAsync` drives the vibrator directly and ignores the touch feedback setting. */
+function playTapHaptic(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
+}
 
 function ShadowedPressable({
   shadowColor,
@@ -65,7 +78,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   function handlePress(): void {
     // A device without a vibration motor rejects, which must not affect the action.
-    void Promise.allSettled([impactAsync(ImpactFeedbackStyle.Light)]);
+    void Promise.allSettled([playTapHaptic()]);
     onPress();
   }
 
