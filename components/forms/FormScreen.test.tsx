@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { clients } from '@/lib/database/schema';
 import { flushUpdates, launchApp, openSection, press, typeText } from '@/tests/support/app';
@@ -45,4 +46,16 @@ test('a second tap on Save is ignored', async () => {
   await flushUpdates();
 
   expect(await workspace.database.orm.$count(clients)).toBe(1);
+});
+
+test('an error is announced on iOS, which has no live regions', async () => {
+  await openFilledForm();
+  await typeText('Full name', '');
+
+  await press('Save client');
+
+  const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock;
+  expect(calls.map(([text]) => text)).toEqual(
+    Platform.OS === 'ios' ? [expect.stringMatching(/^Full name: ./)] : [],
+  );
 });

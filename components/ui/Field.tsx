@@ -1,5 +1,12 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -22,6 +29,13 @@ const styles = StyleSheet.create({
 
 /** A label above a control, and its error under it. */
 export function Field({ label, errorText, style, ref, children }: FieldProps): ReactElement {
+  useEffect(() => {
+    // iOS has no live regions. The queue lets several fields report their errors in turn.
+    if (errorText === undefined || Platform.OS !== 'ios') return;
+    const announcement = label === undefined ? errorText : `${label}: ${errorText}`;
+    AccessibilityInfo.announceForAccessibilityWithOptions(announcement, { queue: true });
+  }, [label, errorText]);
+
   return (
     <View ref={ref} collapsable={false} style={[styles.field, style]}>
       {label !== undefined && (
