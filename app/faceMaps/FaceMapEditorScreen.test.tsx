@@ -2,7 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { MARK_COLORS } from '@/constants/faceMaps';
-import { press, selectMenuItem, setWindowSize, TABLET, typeText } from '@/tests/support/app';
+import { deleteVisit } from '@/lib/visits/visits';
+import {
+  launchApp,
+  press,
+  selectMenuItem,
+  setWindowSize,
+  TABLET,
+  typeText,
+} from '@/tests/support/app';
 import {
   dragOnChart,
   getDrawnMarkPosition,
@@ -10,6 +18,8 @@ import {
   tapChart,
 } from '@/tests/support/faceMaps';
 import { buildDosedMark, buildMark } from '@/tests/support/marks';
+import { addClient, addVisit } from '@/tests/support/records';
+import { createWorkspace } from '@/tests/support/workspace';
 
 const FOREHEAD = { x: 0.5, y: 0.25 };
 const CHIN = { x: 0.5, y: 0.75 };
@@ -156,6 +166,29 @@ describe('leaving', () => {
 
     await workspace.database.orm.run(sql`pragma query_only = off`);
     expect((await saveAndLoadMaps()).before).toMatchObject([CHIN]);
+  });
+});
+
+describe('for a deleted visit', () => {
+  beforeEach(async () => {
+    const preparedWorkspace = await createWorkspace();
+    const clientId = await addClient(preparedWorkspace);
+    const visitId = await addVisit(preparedWorkspace, { clientId, startAt: '2027-01-12T10:00' });
+    const workspace = await launchApp(preparedWorkspace);
+    await press(/^\d.*, Marta Nowak/);
+    // The app does not observe this workspace's changes, so its Visit card stays open.
+    await deleteVisit(workspace, visitId);
+    await press(/^Face map, Before/);
+  });
+
+  test('a message replaces the chart', () => {
+    expect(screen.getByText(/^The visit was deleted/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('face-chart')).toBeNull();
+  });
+
+  test('Back closes the editor', async () => {
+    await press('Back');
+    expect(screen.queryByText(/^The visit was deleted/)).toBeNull();
   });
 });
 
