@@ -4,8 +4,6 @@ export type PhotoPickResult =
 export interface PhotoPicker {
   /** The directory in `FileSystem.cacheDirectory` that holds the picked copies. */
   cacheDirectoryName: string;
-  /** The directory in `FileSystem.cacheDirectory` that holds the picked copies. */
-  cacheDirectoryName: string;
   takePhoto: () => Promise<PhotoPickResult>;
   pickFromGallery: (selectionLimit: number) => Promise<PhotoPickResult>;
   /** Returns, once, the result of a pick during which Android destroyed the activity. */
@@ -13,8 +11,6 @@ export interface PhotoPicker {
 }
 
 export interface ImageProcessor {
-  /** The directory in `FileSystem.cacheDirectory` that holds the encoded images. */
-  cacheDirectoryName: string;
   /** The directory in `FileSystem.cacheDirectory` that holds the encoded images. */
   cacheDirectoryName: string;
   /** Returns the URI of a temporary, upright JPEG without metadata. Never upscales. */

@@ -22,7 +22,6 @@ function isPermissionError(error: unknown): boolean {
 
 export const photoPicker: PhotoPicker = {
   cacheDirectoryName: 'ImagePicker',
-  cacheDirectoryName: 'ImagePicker',
   async takePhoto() {
     const permission = await requestCameraPermissionsAsync();
     if (!permission.granted) return { outcome: 'denied' };
