@@ -37,6 +37,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    maxWidth: '100%',
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },

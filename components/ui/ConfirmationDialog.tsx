@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import type { Confirmation } from '@/contexts/FeedbackContext';
+
+// The buttons fill their row, so that they have equal widths when they stack.
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
 
 export function ConfirmationDialog({
   confirmation,
@@ -26,6 +30,7 @@ export function ConfirmationDialog({
               variant="outlined"
               label={cancelLabel ?? t('common.cancel')}
               onPress={onClose}
+              style={styles.button}
             />
           )}
           <Button
@@ -35,6 +40,7 @@ export function ConfirmationDialog({
               onClose();
               onConfirm?.();
             }}
+            style={styles.button}
           />
         </>
       }
