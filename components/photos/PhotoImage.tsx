@@ -26,9 +26,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    padding: SPACING.sm,
     backgroundColor: colors.surfaceVariant,
   },
-  missingText: { maxWidth: 340, paddingHorizontal: SPACING.xl },
+  missingText: { maxWidth: 340, paddingHorizontal: SPACING.lg },
 }));
 
 /** Fills its parent. It is decorative: the parent carries the accessible name. */
@@ -49,7 +50,7 @@ export function PhotoImage({
       <View style={[styles.fill, styles.missing]}>
         <Icon name="image-broken-variant" size={isThumbnail ? 28 : 48} color="textSecondary" />
         {!isThumbnail && (
-          <Text variant="value" isCentered>
+          <Text variant={explainsMissingFile ? 'value' : 'secondaryStrong'} isCentered>
             {t('photos.missingTitle')}
           </Text>
         )}
