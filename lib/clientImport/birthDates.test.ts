@@ -24,12 +24,17 @@ test.each(['--02-29', '29.02.', '29 February', '1604-02-29'])('%s has no year', 
   });
 });
 
-test.each(['30.02.1990', '2030-01-01', '1988', 'spring', '12 Foo 1990'])(
-  '%s is invalid',
-  (cell) => {
-    expect(parseBirthDate(cell, 'dayFirst', TODAY)).toEqual({ kind: 'invalid' });
-  },
-);
+test.each([
+  '30.02.1990',
+  '2030-01-01',
+  '0001-01-01',
+  '30.12.1899',
+  '1988',
+  'spring',
+  '12 Foo 1990',
+])('%s is invalid', (cell) => {
+  expect(parseBirthDate(cell, 'dayFirst', TODAY)).toEqual({ kind: 'invalid' });
+});
 
 test('a date that reads both ways is not guessed', () => {
   expect(parseBirthDate('01/02/1990', null, TODAY)).toEqual({ kind: 'ambiguous' });

@@ -19,6 +19,8 @@ interface DateParts {
 const PLACEHOLDER_YEARS = ['1604', '0000'];
 /** A date cell without a date format is saved as the number of days since this one. */
 const SPREADSHEET_EPOCH = '1899-12-30';
+/** Programs write earlier dates, such as 0001-01-01 and 1899-12-30, for an empty field. */
+const EARLIEST_BIRTH_DATE = '1900-01-01';
 const LEAP_YEAR = '2000';
 const MONTH_COUNT = 12;
 
@@ -100,7 +102,7 @@ function resolveParts({ year, month, day }: DateParts, today: LocalDate): BirthD
   const fullYears = year.length === 2 ? [`20${year}`, `19${year}`] : [year];
   const date = fullYears
     .map((fullYear) => `${fullYear}-${monthDay}`)
-    .find((candidate) => candidate <= today);
+    .find((candidate) => candidate >= EARLIEST_BIRTH_DATE && candidate <= today);
   return date && isLocalDate(date) ? { kind: 'date', date } : { kind: 'invalid' };
 }
 

@@ -3,17 +3,39 @@ import { common } from '@/data/translations/common';
 import { buildSearchKey, cleanLine, cleanPhone, extractDigits } from '@/utils/text';
 
 /** What people and programs write in place of leaving a cell empty. */
-const NO_VALUE =
-  /^(?:[-–—]+|0|0\/0\/00|0000-00-00|n\/?a|#n\/a|null|false|no|none|none known|nkda|nein|keine|keine bekannt|nie|brak|nie ma|ні|нема|немає|відсутні)\.?$/i;
+const PLACEHOLDER =
+  /^(?:[-–—/]+|0|0\/0\/00|0000-00-00|#?n\/?[ad]|k\. ?a|b\/d|null|false|nkd?a)\.?$/i;
+const NEGATION_WORDS = new Set(
+  'no none not nein kein keine nicht nie brak ні не нема немає відсутні відсутня'.split(' '),
+);
+/** With a negation, these still name nothing: `keine Allergien bekannt`, but not `no latex`. */
+const GENERIC_WORDS = new Set(
+  `known applicable allergy allergies contraindications
+  bekannt bekannte bekannten vorhanden angabe allergie allergien kontraindikationen
+  ma dotyczy danych znanych stwierdzono alergii uczuleń uczulenia przeciwwskazań
+  має відомо виявлено алергії алергій алергія протипоказань протипоказання`.split(/\s+/),
+);
 /** Google separates the values of one cell with ` ::: `. */
 const VALUE_SEPARATOR = /\s:::\s|[;\n]/;
+const PHONE_SEPARATOR = /[,/]| (?:or|oder|lub|albo|або|чи) /i;
 const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 /** More than the longest area code, so that `033203/123456` stays one number. */
 const MIN_LISTED_PHONE_DIGITS = 7;
 const SKIN_WORDS = /\b(?:skin|haut|cera|skora)\b|шкіра/;
 
+function isNegation(cell: string): boolean {
+  const words = cell
+    .toLowerCase()
+    .split(/[\s.]+/)
+    .filter(Boolean);
+  return (
+    words.some((word) => NEGATION_WORDS.has(word)) &&
+    words.every((word) => NEGATION_WORDS.has(word) || GENERIC_WORDS.has(word))
+  );
+}
+
 export function isNoValue(cell: string): boolean {
-  return cell === '' || NO_VALUE.test(cell);
+  return cell === '' || PLACEHOLDER.test(cell) || isNegation(cell);
 }
 
 function splitValues(cell: string): string[] {
@@ -27,7 +49,7 @@ export function isRoundedNumber(text: string): boolean {
 
 export function splitPhones(cell: string): string[] {
   return splitValues(cell).flatMap((text) => {
-    const parts = text.split(/[,/]/).map((part) => part.trim());
+    const parts = text.split(PHONE_SEPARATOR).map((part) => part.trim());
     const isList = parts.every((part) => extractDigits(part).length >= MIN_LISTED_PHONE_DIGITS);
     return isList ? parts : [text];
   });

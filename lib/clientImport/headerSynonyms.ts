@@ -21,12 +21,13 @@ export const HEADER_SYNONYMS: Partial<Record<ImportField, string>> = {
   email: `mail, e-mail-adresse, mailadresse, пошта, е-пошта, електронна пошта, ел. адреса,
     електронна адреса, електронної пошти, емейл, імейл`,
   birthDate: `birthday, birth date, dob, born, geburtstag, geb., geb.-datum, geboren, urodziny,
-    data ur., день народження, д.н.`,
+    data ur., день народження, дата народж., дата нар., д.н.`,
   skinType: `rodzaj cery, typ skóry, rodzaj skóry, cera`,
   skinCondition: `skin concerns, hautbild, stan cery`,
   allergyDetails: `allergy details, allergy reaction, reaction, reaktion, reakcja, реакція`,
+  contraindications: `contraindication, kontraindikation, gegenanzeigen, przeciwskazania`,
   notes: `note, memo, comment, comments, remarks, notiz, bemerkung, bemerkungen, anmerkungen,
-    kommentar, uwagi, notatka, komentarz, opis, примітка, нотатки, коментар, коментарі`,
+    kommentar, uwagi, notatka, komentarz, opis, примітка, нотатка, нотатки, коментар, коментарі`,
 };
 
 /** Words that any header may contain: `Customer Name`, `Telefon klienta`. */

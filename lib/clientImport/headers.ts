@@ -7,8 +7,15 @@ import { buildSearchKey } from '@/utils/text';
 
 // A header that mentions one of these is mapped whatever else it says, so that none is left out.
 const ALLERGY_PATTERN = /allerg|alerg|uczul|unvertraglich|алерг/;
-const CONTRAINDICATION_PATTERN =
-  /contra.?indic|kontraindik|gegenanzeig|przeciww?skaz|протипоказ|medical (alert|condition|histor)/;
+const CONTRAINDICATION_PATTERNS = [
+  /contra.?indic|kontraindik|gegenanzeig|przeciww?skaz|протипоказ/,
+  /medical (alert|condition|histor)|staff alert|alert note/,
+  /illness|disease|krankheit|erkrankung|chorob|захворюван|хвороб/,
+  /medication|medikament|\bleki\b|(^| )ліки( |$)|медикамент/,
+  /pregnan|schwanger|\bciaz|вагітн/,
+];
+/** `Allergy test date` holds dates, which are no substances. */
+const DATE_PATTERN = /\b(date|data)\b|datum|дата/;
 const MOBILE_PATTERN = /mobil|cell|handy|kom|моб/;
 
 /** Every number becomes `1`, so that `Allergy 2` matches the template `Allergy 1`. */
@@ -71,8 +78,10 @@ export function findKnownField(header: string): ImportField | null {
 
 function findSafetyField(header: string): ImportField | null {
   const key = buildSearchKey(header);
-  if (ALLERGY_PATTERN.test(key)) return 'allergies';
-  return CONTRAINDICATION_PATTERN.test(key) ? 'contraindications' : null;
+  if (ALLERGY_PATTERN.test(key)) return DATE_PATTERN.test(key) ? 'notes' : 'allergies';
+  return CONTRAINDICATION_PATTERNS.some((pattern) => pattern.test(key))
+    ? 'contraindications'
+    : null;
 }
 
 /** `Name` is the surname beside `Vorname`, and the first name beside `Surname`. */

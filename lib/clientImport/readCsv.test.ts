@@ -83,7 +83,7 @@ describe('headers', () => {
     ],
     birthDate: [
       ...['Birthday', 'Date of Birth', 'Birth Date', 'Geburtsdatum', 'Data urodzenia'],
-      'Дата народження',
+      ...['Дата народження', 'Дата народж.'],
     ],
     notes: ['Notes', 'Note', 'Memo', 'Notizen', 'Bemerkungen', 'Uwagi', 'Примітки'],
     allergies: ['Allergies', 'Allergien', 'Alergie', 'Алергії', 'Known allergies', 'Uczulenia'],

@@ -17,7 +17,7 @@ describe('phones', () => {
     expect(await parseCell('Phone', cell)).toMatchObject({ phone, warnings: [] });
   });
 
-  test.each([' / ', ', ', '; ', '\n'])(
+  test.each([' / ', ', ', '; ', '\n', ' oder '])(
     'a second number after %j goes to the notes',
     async (gap) => {
       expect(await parseCell('Phone', `600 111 222${gap}600 333 444`)).toMatchObject({
@@ -114,8 +114,25 @@ describe('allergies', () => {
     expect(await parseAllergies(description)).toMatchObject([{ details: description }]);
   });
 
-  test.each(['none', 'Brak', 'keine', 'немає', '-'])('%j is no allergy', async (cell) => {
+  test.each([
+    ...['none', 'Brak', 'keine', 'немає', '-', 'k.A.', 'No known allergies', 'nicht bekannt'],
+    ...['keine Allergien', 'brak uczuleń', 'nie dotyczy', 'Немає алергії', 'не має', 'відсутня'],
+  ])('%j is no allergy', async (cell) => {
     expect(await parseAllergies(cell)).toEqual([]);
+  });
+
+  test.each(['no latex', 'keine Duftstoffe', 'Allergie bekannt', 'nie, tylko nikiel'])(
+    '%j is not dropped as a negation',
+    async (cell) => {
+      expect(await parseAllergies(cell)).not.toEqual([]);
+    },
+  );
+
+  test('the date of an allergy test goes to the notes', async () => {
+    expect(await parseCell('Allergy test date', '2024-01-02')).toMatchObject({
+      allergies: [],
+      notes: 'Allergy test date: 2024-01-02',
+    });
   });
 
   test('a yes takes the substance from its header', async () => {
@@ -131,6 +148,18 @@ describe('allergies', () => {
 
   test('“none” is no contraindication', async () => {
     expect(await parseCell('Przeciwwskazania', 'brak')).toMatchObject({ contraindications: null });
+  });
+
+  test.each([
+    ['Medikamente', 'Marcumar'],
+    ['Choroby przewlekłe', 'tarczyca'],
+    ['Ліки', 'ізотретиноїн'],
+    ['Pregnant', 'yes'],
+    ['Contraindication pacemaker', 'x'],
+  ])('%s %j is a contraindication that keeps its header', async (header, cell) => {
+    expect(await parseCell(header, cell)).toMatchObject({
+      contraindications: `${header}: ${cell}`,
+    });
   });
 
   test('contraindications have their own field', async () => {

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '@/constants/limits';
 import { readAllergies } from '@/lib/clientImport/allergyCells';
 import { isNoValue, shortenText, splitEmails, splitPhones } from '@/lib/clientImport/cellValues';
-import { isMobileColumn, mapHeaders } from '@/lib/clientImport/headers';
+import { findKnownField, isMobileColumn } from '@/lib/clientImport/headers';
 import {
   checkBirthDate,
   checkEmail,
@@ -112,12 +112,9 @@ function groupColumns(columns: SourceColumn[]): Map<ImportField | null, SourceCo
   return groupByKey([...new Set([...mobileColumns, ...columns])], ({ field }) => field);
 }
 
-/** The columns that the user mapped: a value from "City" means little without its header. */
-function listRemappedColumns(columns: SourceColumn[]): SourceColumn[] {
-  const suggestedFields = mapHeaders(columns.map(({ header }) => header));
-  return columns.filter(
-    ({ header, field }, index) => header !== '' && field !== suggestedFields[index],
-  );
+/** The columns whose header says more than their field: a `yes` needs its `Pregnant`. */
+function listLabeledColumns(columns: SourceColumn[]): SourceColumn[] {
+  return columns.filter(({ header, field }) => header !== '' && field !== findKnownField(header));
 }
 
 /**
@@ -130,7 +127,7 @@ export function createRowReader(
 ): (row: SourceRow) => ParsedClient | null {
   const schema = createClientSchema(context.today);
   const columnsByField = groupColumns(columns);
-  const remappedColumns = listRemappedColumns(columns);
+  const labeledColumns = listLabeledColumns(columns);
   const allergyColumns = columns.filter(({ field }) => ALLERGY_FIELDS.includes(field));
   // "None" as a contraindication would raise a false alert, but an export must return unchanged.
   const isOwnExport = columnsByField.has('singleAllergy');
@@ -139,7 +136,7 @@ export function createRowReader(
   function joinCells(cells: Cell[]): string {
     return cells
       .map(({ column, text }) =>
-        remappedColumns.includes(column) ? `${column.header}: ${text}` : text,
+        labeledColumns.includes(column) ? `${column.header}: ${text}` : text,
       )
       .join('\n');
   }
