@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { StackActions, usePreventRemove, type NavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,14 @@ import { useWriteGuard } from '@/hooks/useWrite';
 import { isDatabaseCorruptError } from '@/lib/backup/failures';
 import { loadRestoreImpact, restoreBackup } from '@/lib/backup/restoreBackup';
 
+/** The keys of the section stacks that have a screen above their first. */
+function listOpenStackKeys(rootState: NavigationState): string[] {
+  const sectionRoutes = rootState.routes[0]?.state?.routes ?? [];
+  return sectionRoutes.flatMap(({ state }) =>
+    state?.key !== undefined && state.routes.length > 1 ? state.key : [],
+  );
+}
+
 export function RestoreScreen({ navigation }: ModalScreenProps<'Restore'>): ReactElement {
   const { t } = useTranslation();
   const { showMessage } = useFeedback();
@@ -27,9 +35,17 @@ export function RestoreScreen({ navigation }: ModalScreenProps<'Restore'>): Reac
     throw error;
   }
 
+  /** An open client or visit may not exist in the backup. */
+  function closeOpenRecords(): void {
+    for (const target of listOpenStackKeys(navigation.getState())) {
+      navigation.dispatch({ ...StackActions.popToTop(), target });
+    }
+  }
+
   const { state, pickFile, confirmRestore } = useRestoreFlow({
     loadImpact: (staged) => loadRestoreImpact(workspace, staged).catch(redirectCorruption),
-    restore: (staged) => restoreBackup(workspace, staged).catch(redirectCorruption),
+    restore: (staged) =>
+      restoreBackup(workspace, staged).then(closeOpenRecords, redirectCorruption),
   });
   const isRestoring = state.status === 'restoring';
 

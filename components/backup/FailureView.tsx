@@ -64,9 +64,20 @@ export function FailureView({ failure, defaultTitle }: FailureViewProps): ReactE
           <UnchangedNote />
         </EmptyState>
       );
+    case 'damagedRecords':
+      return (
+        <EmptyState
+          icon="database-alert"
+          tone="error"
+          title={defaultTitle}
+          text={t('backup.damagedText')}
+        >
+          <ErrorDetail detail={failure.detail} />
+        </EmptyState>
+      );
     case 'unexpected':
       return (
-        <EmptyState icon="alert" tone="error" title={defaultTitle}>
+        <EmptyState icon="alert" tone="error" title={defaultTitle} text={t('backup.failedText')}>
           <UnchangedNote />
           <ErrorDetail detail={failure.detail} />
         </EmptyState>

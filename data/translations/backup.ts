@@ -28,6 +28,9 @@ export const backup = defineTranslations({
     shareFailedTitle: 'The file was not sent',
     shareFailed: 'Sharing did not open, so the backup is only on this device. Please try again.',
     failedTitle: 'The backup was not created',
+    failedText: 'Try again. If it fails again, restart this device.',
+    damagedText:
+      'Some records on this device are damaged, so a new backup could not be restored. Keep your earlier backups. Export your clients and visits as CSV, then restore the latest backup.',
     unchanged: 'Your records have not been changed.',
     storageTitle: 'Not enough storage',
     storageText: 'Free some space on this device and try again.',
@@ -53,7 +56,7 @@ export const backup = defineTranslations({
     },
     createdTitle: 'Копію створено',
     createdText:
-      'Вона захистить вас лише поза цим пристроєм. Збережіть її у хмарі або на комп’ютері.',
+      'Вона захистить дані лише поза цим пристроєм. Збережіть її у хмарі або на комп’ютері.',
     healthData:
       'Файл містить дані про здоров’я клієнтів і не має пароля. Зберігайте його в надійному місці.',
     missingPhotos_one: '{{count}} фото вже було відсутнє, тому його немає в цій копії.',
@@ -65,6 +68,9 @@ export const backup = defineTranslations({
     shareFailed:
       'Меню надсилання не відкрилося, тож копія є лише на цьому пристрої. Спробуйте ще раз.',
     failedTitle: 'Копію не створено',
+    failedText: 'Спробуйте ще раз. Якщо не допоможе, перезавантажте пристрій.',
+    damagedText:
+      'Частину записів на пристрої пошкоджено, тож нову копію не вдалося б відновити. Не видаляйте попередні копії. Експортуйте клієнтів і візити у CSV, а тоді відновіть останню копію.',
     unchanged: 'Ваші записи не змінено.',
     storageTitle: 'Бракує пам’яті',
     storageText: 'Звільніть місце на пристрої та спробуйте ще раз.',
@@ -82,14 +88,14 @@ export const backup = defineTranslations({
     prompt: 'Czas na kopię zapasową',
     dismissPrompt: 'Przypomnij później',
     progressTitle: 'Tworzenie kopii',
-    keepOpen: 'Nie zamykaj Glowfile do zakończenia.',
+    keepOpen: 'Nie zamykaj Glowfile przed zakończeniem.',
     step: {
       collecting: 'Zbieranie danych',
       archiving: 'Pakowanie danych i zdjęć',
       verifying: 'Sprawdzanie pliku',
     },
     createdTitle: 'Kopia utworzona',
-    createdText: 'Chroni Cię dopiero poza tym urządzeniem. Zapisz ją w chmurze lub na komputerze.',
+    createdText: 'Chroni dane dopiero poza tym urządzeniem. Zapisz ją w chmurze lub na komputerze.',
     healthData:
       'Plik zawiera dane o zdrowiu klientów i nie ma hasła. Przechowuj go w bezpiecznym miejscu.',
     missingPhotos_one: 'Już wcześniej brakowało {{count}} zdjęcia i nie ma go w tej kopii.',
@@ -99,8 +105,11 @@ export const backup = defineTranslations({
     share: 'Zapisz lub wyślij',
     shareFailedTitle: 'Nie wysłano pliku',
     shareFailed:
-      'Udostępnianie się nie otworzyło, więc kopia jest tylko na tym urządzeniu. Spróbuj ponownie.',
+      'Nie udało się otworzyć okna udostępniania, więc kopia jest tylko na tym urządzeniu. Spróbuj ponownie.',
     failedTitle: 'Nie utworzono kopii',
+    failedText: 'Spróbuj ponownie. Jeśli to nie pomoże, zrestartuj urządzenie.',
+    damagedText:
+      'Część danych na urządzeniu jest uszkodzona, więc nowej kopii nie dałoby się przywrócić. Zachowaj wcześniejsze kopie. Wyeksportuj klientów i wizyty do CSV, a potem przywróć ostatnią kopię.',
     unchanged: 'Twoje dane nie zostały zmienione.',
     storageTitle: 'Za mało miejsca',
     storageText: 'Zwolnij miejsce na urządzeniu i spróbuj ponownie.',
@@ -136,6 +145,9 @@ export const backup = defineTranslations({
     shareFailed:
       'Das Teilen ließ sich nicht öffnen; die Sicherung liegt nur auf diesem Gerät. Bitte erneut versuchen.',
     failedTitle: 'Keine Sicherung erstellt',
+    failedText: 'Versuchen Sie es erneut. Hilft das nicht, starten Sie das Gerät neu.',
+    damagedText:
+      'Einige Daten auf diesem Gerät sind beschädigt; eine neue Sicherung wäre unbrauchbar. Behalten Sie Ihre früheren Sicherungen. Exportieren Sie Kunden und Termine als CSV und stellen Sie dann die letzte Sicherung wieder her.',
     unchanged: 'Ihre Daten wurden nicht verändert.',
     storageTitle: 'Zu wenig Speicher',
     storageText: 'Schaffen Sie Platz auf dem Gerät und versuchen Sie es erneut.',

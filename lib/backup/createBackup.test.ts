@@ -9,6 +9,7 @@ import { getPhotoDirectory } from '@/lib/storagePaths';
 import {
   addPractice,
   createPractice,
+  damageIndex,
   dumpPhotos,
   dumpRecords,
   editArchive,
@@ -182,6 +183,15 @@ test.each([
   });
 
   expect(await getFailure(createBackup(workspace))).toMatchObject({ kind: 'unexpected' });
+  expect((await loadBackupStatus(workspace)).lastBackupAt).toBeNull();
+  expect(listCachedFiles(workspace.services)).toEqual([]);
+});
+
+test('a database that a restore would refuse fails the backup and leaves no trace', async () => {
+  const workspace = await createPractice();
+  await damageIndex(workspace);
+
+  expect(await getFailure(createBackup(workspace))).toMatchObject({ kind: 'damagedRecords' });
   expect((await loadBackupStatus(workspace)).lastBackupAt).toBeNull();
   expect(listCachedFiles(workspace.services)).toEqual([]);
 });

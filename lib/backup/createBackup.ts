@@ -16,6 +16,7 @@ import {
 import { buildArchiveDirectory, removeDraftFiles } from '@/lib/backup/maintenance';
 import type { Manifest } from '@/lib/backup/manifest';
 import { verifyArchive } from '@/lib/backup/verifyArchive';
+import { verifySnapshot } from '@/lib/backup/verifyDatabase';
 import { createOrm } from '@/lib/database/database';
 import { SCHEMA_VERSION } from '@/lib/database/migrate';
 import { deviceState } from '@/lib/database/schema';
@@ -70,7 +71,7 @@ async function writeArchive(
   onStep: (step: BackupStep) => void,
 ): Promise<Backup> {
   const { services } = workspace;
-  const { archiver, clock, fileSystem } = services;
+  const { archiver, clock, databaseDriver, fileSystem } = services;
   const recordsDirectory = getRecordsDirectory(fileSystem);
 
   onStep('collecting');
@@ -83,6 +84,7 @@ async function writeArchive(
   const now = clock.getNow();
   const snapshotPath = `${recordsDirectory}/${DATABASE_ENTRY_NAME}`;
   const { counts, photoNames } = await writeSnapshot(workspace, snapshotPath);
+  await verifySnapshot(databaseDriver, snapshotPath);
   const rowNames = new Set(photoNames);
   const photoSizes = new Map([...fileSizes].filter(([name]) => rowNames.has(name)));
   const missingPhotos = photoNames.filter((name) => !fileSizes.has(name));

@@ -18,6 +18,7 @@ export type FileDefect =
 export type Failure =
   | { kind: 'badFile'; defect: FileDefect }
   | { kind: 'storageFull'; missingBytes: number | null }
+  | { kind: 'damagedRecords'; detail: string }
   | { kind: 'unexpected'; detail: string };
 
 /** Covers journals, zip headers, and the reserved blocks that Android counts as free. */
@@ -31,6 +32,14 @@ export class BackupFileError extends Error {
   ) {
     super(`${defect}: ${message}`, options);
     this.name = 'BackupFileError';
+  }
+}
+
+/** A database is readable but fails a check. */
+export class InvalidDatabaseError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'InvalidDatabaseError';
   }
 }
 
@@ -103,5 +112,7 @@ export function classifyFailure(error: unknown): Failure {
   }
   if (error instanceof BackupFileError) return { kind: 'badFile', defect: error.defect };
   if (isStorageFullError(error)) return { kind: 'storageFull', missingBytes: null };
-  return { kind: 'unexpected', detail: listErrorMessages(error).at(-1) ?? '' };
+  const isDamaged = error instanceof InvalidDatabaseError || isDatabaseCorruptError(error);
+  const detail = listErrorMessages(error).at(-1) ?? '';
+  return { kind: isDamaged ? 'damagedRecords' : 'unexpected', detail };
 }

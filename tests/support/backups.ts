@@ -110,3 +110,15 @@ export async function dumpRecords(workspace) {
 export async function setFreeBytes(fileSystem, freeBytes) {
   fileSystem.capacityBytes += freeBytes - (await fileSystem.getFreeBytes());
 }
+
+/** Leaves the main database readable, with an index that disagrees with its table. */
+export function damageIndex({ database }) {
+  return database.runExclusive(async ({ executeQuery }) => {
+    await executeQuery('create index damaged_index on clients (full_name)');
+    await executeQuery('pragma writable_schema = on');
+    await executeQuery(
+      "update sqlite_schema set sql = replace(sql, 'full_name', 'id') where name = 'damaged_index'",
+    );
+    await executeQuery('pragma writable_schema = reset');
+  });
+}
