@@ -35,7 +35,7 @@ export function ReviewFooter({
           </Text>
         )}
         <Button
-          label={t('clientImport.subscribe')}
+          label={t('access.subscribe')}
           onPress={() => navigation.navigate('Paywall', { reason: 'clientLimit' })}
         />
       </ModalFooter>

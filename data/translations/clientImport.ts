@@ -122,7 +122,6 @@ export const clientImport = defineTranslations({
       'The free trial has room for {{count, number}} more clients. Choose who, or subscribe to import everyone.',
     trialFull: 'The free trial has no room for more clients. Subscribe to import them.',
     overTrialLimit: 'You have selected more than the free trial allows.',
-    subscribe: 'Subscribe',
     importCount_one: 'Import {{count, number}} client',
     importCount_other: 'Import {{count, number}} clients',
     nothingSelected: 'Nobody selected',
@@ -163,7 +162,7 @@ export const clientImport = defineTranslations({
       },
       workbook: {
         title: 'Спершу збережіть як CSV',
-        text: 'Це книга таблиць або архів. В Excel виберіть Файл → Зберегти як → CSV UTF-8. У Numbers чи Google Таблицях експортуйте аркуш у CSV.',
+        text: 'Це електронна таблиця або архів. В Excel виберіть Файл → Зберегти як → CSV UTF-8. У Numbers чи Google Таблицях експортуйте аркуш у CSV.',
       },
       invalidEncoding: {
         title: 'Виберіть кодування',
@@ -171,7 +170,7 @@ export const clientImport = defineTranslations({
       },
       unbalancedQuotes: {
         title: 'Непарні лапки',
-        text: 'У рядку {{rowNumber}} є зайві лапки ("). Виправте їх або відкрийте файл у таблицях і знову збережіть як CSV.',
+        text: 'У рядку {{rowNumber}} є зайві лапки ("). Виправте їх або відкрийте файл в Excel і знову збережіть як CSV.',
       },
       noRows: { title: 'Клієнтів не знайдено', text: 'Файл порожній або містить лише заголовки.' },
       unreadable: {
@@ -250,27 +249,27 @@ export const clientImport = defineTranslations({
     missingAlertCount_other:
       '{{count, number}} пропущеного дубліката містять алергії чи протипоказання, яких немає в картках.',
     warning: {
-      invalidValue: '{{field}}: значення «{{value}}» некоректне й піде в примітки.',
-      additionalValue: '{{field}}: додаткове значення {{value}} піде в примітки.',
-      roundedPhone: 'Таблиця округлила номер телефону до {{value}}. Він піде в примітки.',
-      birthdayWithoutYear: 'День народження {{value}} не має року й піде в примітки.',
+      invalidValue: '{{field}}: значення «{{value}}» некоректне й потрапить у примітки.',
+      additionalValue: '{{field}}: додаткове значення {{value}} потрапить у примітки.',
+      roundedPhone: 'Таблиця округлила номер телефону до {{value}}. Він потрапить у примітки.',
+      birthdayWithoutYear: 'День народження {{value}} не має року й потрапить у примітки.',
       ambiguousDate: 'Незрозуміло, що в даті {{value}} перше: день чи місяць.',
-      tooLong: '{{field}}: текст задовгий, тому його кінець піде в примітки.',
-      surplusCells: '«{{value}}» не має заголовка стовпця й піде в примітки. Перевірте цей рядок.',
+      tooLong: '{{field}}: текст задовгий, тому його кінець потрапить у примітки.',
+      surplusCells:
+        '«{{value}}» не має заголовка стовпця й потрапить у примітки. Перевірте цей рядок.',
       notesShortened: 'Примітки обрізано до 10 000 символів. Збережіть файл, щоб мати решту.',
     },
     trialCapacity_one:
-      'У пробному періоді можна додати ще {{count, number}} клієнта. Виберіть кого або оформіть підписку, щоб імпортувати всіх.',
+      'У пробному періоді можна додати ще {{count, number}} клієнта. Виберіть потрібних або оформіть підписку, щоб імпортувати всіх.',
     trialCapacity_few:
-      'У пробному періоді можна додати ще {{count, number}} клієнтів. Виберіть кого або оформіть підписку, щоб імпортувати всіх.',
+      'У пробному періоді можна додати ще {{count, number}} клієнтів. Виберіть потрібних або оформіть підписку, щоб імпортувати всіх.',
     trialCapacity_many:
-      'У пробному періоді можна додати ще {{count, number}} клієнтів. Виберіть кого або оформіть підписку, щоб імпортувати всіх.',
+      'У пробному періоді можна додати ще {{count, number}} клієнтів. Виберіть потрібних або оформіть підписку, щоб імпортувати всіх.',
     trialCapacity_other:
-      'У пробному періоді можна додати ще {{count, number}} клієнта. Виберіть кого або оформіть підписку, щоб імпортувати всіх.',
+      'У пробному періоді можна додати ще {{count, number}} клієнта. Виберіть потрібних або оформіть підписку, щоб імпортувати всіх.',
     trialFull:
       'У пробному періоді більше немає місця для клієнтів. Оформіть підписку, щоб імпортувати їх.',
     overTrialLimit: 'Вибрано більше, ніж дозволяє пробний період.',
-    subscribe: 'Підписатися',
     importCount_one: 'Імпортувати {{count, number}} клієнта',
     importCount_few: 'Імпортувати {{count, number}} клієнтів',
     importCount_many: 'Імпортувати {{count, number}} клієнтів',
@@ -417,17 +416,16 @@ export const clientImport = defineTranslations({
       notesShortened: 'Notatki skrócono do 10 000 znaków. Zachowaj plik, aby mieć resztę.',
     },
     trialCapacity_one:
-      'W okresie próbnym możesz dodać jeszcze {{count, number}} klienta. Wybierz kogo albo subskrybuj, aby zaimportować wszystkich.',
+      'W okresie próbnym możesz dodać jeszcze {{count, number}} klienta. Wybierz osoby albo subskrybuj, aby zaimportować wszystkich.',
     trialCapacity_few:
-      'W okresie próbnym możesz dodać jeszcze {{count, number}} klientów. Wybierz kogo albo subskrybuj, aby zaimportować wszystkich.',
+      'W okresie próbnym możesz dodać jeszcze {{count, number}} klientów. Wybierz osoby albo subskrybuj, aby zaimportować wszystkich.',
     trialCapacity_many:
-      'W okresie próbnym możesz dodać jeszcze {{count, number}} klientów. Wybierz kogo albo subskrybuj, aby zaimportować wszystkich.',
+      'W okresie próbnym możesz dodać jeszcze {{count, number}} klientów. Wybierz osoby albo subskrybuj, aby zaimportować wszystkich.',
     trialCapacity_other:
-      'W okresie próbnym możesz dodać jeszcze {{count, number}} klienta. Wybierz kogo albo subskrybuj, aby zaimportować wszystkich.',
+      'W okresie próbnym możesz dodać jeszcze {{count, number}} klienta. Wybierz osoby albo subskrybuj, aby zaimportować wszystkich.',
     trialFull:
       'W okresie próbnym nie ma już miejsca na klientów. Subskrybuj, aby ich zaimportować.',
     overTrialLimit: 'Wybrano więcej, niż pozwala okres próbny.',
-    subscribe: 'Subskrybuj',
     importCount_one: 'Importuj {{count, number}} klienta',
     importCount_few: 'Importuj {{count, number}} klientów',
     importCount_many: 'Importuj {{count, number}} klientów',
@@ -576,7 +574,6 @@ export const clientImport = defineTranslations({
     trialFull:
       'In der Testphase ist kein Platz für weitere Kunden. Mit einem Abo können Sie sie importieren.',
     overTrialLimit: 'Sie haben mehr gewählt, als die Testphase erlaubt.',
-    subscribe: 'Abonnieren',
     importCount_one: '{{count, number}} Kunden importieren',
     importCount_other: '{{count, number}} Kunden importieren',
     nothingSelected: 'Niemand gewählt',

@@ -25,7 +25,7 @@ export const recovery = defineTranslations({
       'Nic nie zostało usunięte. Spróbuj ponownie lub przywróć ostatnią kopię. Nie odinstalowuj Glowfile: to usunie wszystko.',
     newerTitle: 'Zaktualizuj Glowfile',
     newerText:
-      'Twoje dane zapisała nowsza wersja i nie zostały zmienione. Zainstaluj aktualizację, aby je otworzyć.',
+      'Twoje dane pochodzą z nowszej wersji i pozostają bez zmian. Zainstaluj aktualizację, aby je otworzyć.',
     storageText:
       'Twoje dane nie zostały zmienione. Zwolnij miejsce na urządzeniu i spróbuj ponownie.',
   },

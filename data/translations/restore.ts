@@ -70,12 +70,12 @@ export const restore = defineTranslations({
     keepsUnreadable: 'Записи, які не відкрилися, буде відкладено разом із фото, а не видалено.',
     readOnly:
       'Пробний період у цій копії завершився. Без підписки Glowfile працюватиме лише для перегляду.',
-    backUpFirst: 'Спершу копія',
+    backUpFirst: 'Спершу зробити копію',
     replace: 'Замінити дані',
     confirm: 'Відновити',
     progressTitle: 'Відновлюємо записи',
     doneTitle: 'Копію відновлено',
-    doneText: 'Ваші записи тепер станом на {{date}}',
+    doneText: 'Записи відновлено станом на {{date}}',
     failedTitle: 'Копію не відновлено',
     badFileTitle: 'Файл копії пошкоджений або з новішої версії',
     defect: {
