@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { downloadBackup, pickBackup } from '@/dev/browser/backupFiles';
+import { downloadBackup } from '@/dev/browser/backupFiles';
+import { pickFile } from '@/dev/browser/pickFile';
 import { test } from '@/dev/screenshots/capture';
 
 type ServiceName = 'archiver' | 'databaseDriver' | 'fileSystem' | 'sharing';
@@ -64,6 +65,11 @@ test('backup', async ({ app, page, capture }) => {
   await app.findText(t('backup.failedTitle')).waitFor();
   await capture('backup-failed');
 
+  await interceptNextCall(page, 'databaseDriver', 'openFile', 'database disk image is malformed');
+  await app.press(t('common.retry'));
+  await app.findText(t('backup.damagedText')).waitFor();
+  await capture('backup-damaged-records');
+
   await interceptNextCall(page, 'archiver', 'zipDirectory');
   await app.press(t('common.retry'));
   await app.find(t('backup.step.archiving'), 'progressbar').waitFor();
@@ -105,17 +111,17 @@ test('restore', async ({ app, page, capture }) => {
   await capture('restore-bad-file');
 
   await interceptNextCall(page, 'fileSystem', 'copyFromUri', 'ENOSPC');
-  await pickBackup(app, t('restore.chooseAnother'), file);
+  await pickFile(app, t('restore.chooseAnother'), file);
   await app.findText(t('backup.storageTitle')).waitFor();
   await capture('restore-storage-full');
 
   await interceptNextCall(page, 'fileSystem', 'copyFromUri', 'Permission denied');
-  await pickBackup(app, t('common.retry'), file);
+  await pickFile(app, t('common.retry'), file);
   await app.findText(t('restore.failedTitle')).waitFor();
   await capture('restore-failed');
 
   await interceptNextCall(page, 'archiver', 'extractEntries');
-  await pickBackup(app, t('common.retry'), file);
+  await pickFile(app, t('common.retry'), file);
   await app.find(t('restore.step.extracting'), 'progressbar').waitFor();
   await capture('restore-checking');
   await resumeCall(page);
@@ -138,7 +144,7 @@ test('recovery', async ({ app, page, capture }) => {
   await app.open('damaged-database');
   await capture('recovery');
 
-  await pickBackup(app, t('restore.fromFile'), file);
+  await pickFile(app, t('restore.fromFile'), file);
   await app.findText(t('restore.readOnly')).waitFor();
   await capture('recovery-confirmation');
   await app.press(t('common.close'));

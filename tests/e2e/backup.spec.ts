@@ -1,7 +1,8 @@
 import { unzipSync } from 'fflate';
 import initSqlJs from 'sql.js';
 
-import { downloadBackup, pickBackup } from '@/dev/browser/backupFiles';
+import { downloadBackup } from '@/dev/browser/backupFiles';
+import { pickFile } from '@/dev/browser/pickFile';
 import { createPreviewPage, expect, test, watchForProblems } from '@/tests/e2e/support/test';
 
 const DEVICE_TABLES = ['device_state', 'entitlement_cache'];
@@ -41,7 +42,7 @@ test('a downloaded backup restores identically in a fresh browser context', asyn
   await newDevice.open();
   await newDevice.openSection('Settings');
 
-  await pickBackup(newDevice, 'Restore from file', file);
+  await pickFile(newDevice, 'Restore from file', file);
   await newDevice.press('Restore');
   await expect(newDevice.findText('Backup restored')).toBeVisible();
   await newDevice.open();
@@ -59,7 +60,7 @@ test('a truncated download is refused with its cause', async ({ app }) => {
   const { name, buffer } = await downloadDemoBackup(app);
   await app.press('Done');
 
-  await pickBackup(app, 'Restore from file', {
+  await pickFile(app, 'Restore from file', {
     name,
     buffer: buffer.subarray(0, buffer.length / 2),
   });
@@ -72,7 +73,7 @@ test('a damaged database is replaced from the recovery screen', async ({ app }) 
   const file = await downloadDemoBackup(app);
   await app.open('damaged-database');
 
-  await pickBackup(app, 'Restore from file', file);
+  await pickFile(app, 'Restore from file', file);
   await app.press('Restore');
   await app.press('Done');
 
