@@ -47,6 +47,14 @@ export function getDatePart(value: LocalDate | LocalDateTime): LocalDate {
   return value.slice(0, 10);
 }
 
+export function getYear(value: LocalDate | LocalDateTime): number {
+  return Number(value.slice(0, 4));
+}
+
+export function isInSameYear(first: LocalDate | LocalDateTime, second: LocalDate): boolean {
+  return getYear(first) === getYear(second);
+}
+
 export function getTimePart(dateTime: LocalDateTime): LocalTime {
   return dateTime.slice(11, 16);
 }
@@ -71,6 +79,10 @@ export function toLocalTime(minuteOfDay: number): LocalTime {
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
+}
+
+export function addLocalWeeks(date: LocalDate, weekCount: number): LocalDate {
+  return addLocalDays(date, weekCount * 7);
 }
 
 export function addLocalMonths(date: LocalDate, monthCount: number): LocalDate {
@@ -113,7 +125,7 @@ export function getBirthdayInYear(birthDate: LocalDate, year: number): LocalDate
 }
 
 export function getAge(birthDate: LocalDate, today: LocalDate): number {
-  const year = Number(today.slice(0, 4));
+  const year = getYear(today);
   const isBirthdayReached = today >= getBirthdayInYear(birthDate, year);
-  return year - Number(birthDate.slice(0, 4)) - (isBirthdayReached ? 0 : 1);
+  return year - getYear(birthDate) - (isBirthdayReached ? 0 : 1);
 }

@@ -11,8 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useClock';
-import { addLocalWeeks, isInSameYear } from '@/lib/visits/visitTimes';
-import type { LocalDate } from '@/utils/localDate';
+import { addLocalWeeks, isInSameYear, type LocalDate } from '@/utils/localDate';
 
 interface ScheduleHeaderProps {
   selectedDate: LocalDate;

@@ -10,8 +10,7 @@ import { PRESS_DURATION_MS, SHADOW_OFFSET, SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useClock';
 import { useVisitCounts } from '@/hooks/useSchedule';
-import { addLocalWeeks } from '@/lib/visits/visitTimes';
-import { getWeekRange, listDates, type LocalDate } from '@/utils/localDate';
+import { addLocalWeeks, getWeekRange, listDates, type LocalDate } from '@/utils/localDate';
 
 interface WeekStripProps {
   selectedDate: LocalDate;

@@ -13,6 +13,7 @@ import {
   addLocalDays,
   getAge,
   getBirthdayInYear,
+  getYear,
   listDates,
   type LocalDate,
 } from '@/utils/localDate';
@@ -27,7 +28,7 @@ const BIRTHDAY_PERIOD_DAYS = 30;
 
 /** The birth dates, as `MM-DD`, whose birthday falls on `date`. */
 function listBirthMonthDays(date: LocalDate): string[] {
-  const isLeapBirthday = getBirthdayInYear('2000-02-29', Number(date.slice(0, 4))) === date;
+  const isLeapBirthday = getBirthdayInYear('2000-02-29', getYear(date)) === date;
   return isLeapBirthday && !date.endsWith('02-29') ? ['02-28', '02-29'] : [date.slice(5)];
 }
 

@@ -7,6 +7,8 @@ import {
   getDatePart,
   getMinuteOfDay,
   getTimePart,
+  getYear,
+  isInSameYear,
   joinDateAndTime,
   type LocalDate,
   type LocalDateTime,
@@ -23,10 +25,6 @@ const DEFAULT_REPEAT_DAYS = 28;
 
 export function getEndAt({ startAt, durationMin }: TimeSlot): LocalDateTime {
   return addLocalMinutes(startAt, durationMin);
-}
-
-export function addLocalWeeks(date: LocalDate, weekCount: number): LocalDate {
-  return addLocalDays(date, weekCount * 7);
 }
 
 export function roundUpToSlotStep(dateTime: LocalDateTime): LocalDateTime {
@@ -57,11 +55,7 @@ export function suggestRepeatStartAt(
 
 export function isOnBirthday(startAt: LocalDateTime, birthDate: LocalDate | null): boolean {
   if (birthDate === null) return false;
-  return getBirthdayInYear(birthDate, Number(startAt.slice(0, 4))) === getDatePart(startAt);
-}
-
-export function isInSameYear(first: LocalDate | LocalDateTime, second: LocalDate): boolean {
-  return first.slice(0, 4) === second.slice(0, 4);
+  return getBirthdayInYear(birthDate, getYear(startAt)) === getDatePart(startAt);
 }
 
 /** Names the weekday in the current year, and the year in any other. */
