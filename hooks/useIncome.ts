@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useToday } from '@/hooks/useClock';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
 import {
   loadCompletedVisitRange,
@@ -9,10 +10,11 @@ import {
 import type { DateRange } from '@/utils/localDate';
 
 export function useIncomeReport(range: DateRange): UseQueryResult<IncomeReport> {
+  const today = useToday();
   return useWorkspaceQuery({
-    queryKey: ['income', 'report', range],
+    queryKey: ['income', 'report', range, today],
     topics: ['visits'],
-    load: (workspace) => loadIncomeReport(workspace, range),
+    load: (workspace) => loadIncomeReport(workspace, range, today),
     keepsPreviousData: true,
   });
 }

@@ -54,6 +54,10 @@ test('the change against the previous period is shown', async () => {
   );
 });
 
+test('a week in progress names the days of last week that it is compared with', async () => {
+  expect(await screen.findByText('4 Jan – 5 Jan')).toBeOnTheScreen();
+});
+
 test('the chart has a text with the income of each day', async () => {
   expect(
     await screen.findByLabelText(/^Income by day\. Mon,? 11 Jan: €50; Tue,? 12 Jan: €80$/),

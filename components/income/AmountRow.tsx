@@ -7,22 +7,32 @@ import { useFormats } from '@/contexts/LocaleContext';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', columnGap: SPACING.sm, marginTop: 6 },
-  label: { flex: 1 },
+  // The date moves to the next line whole.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 });
 
 export function AmountRow({
   label,
+  dateText,
   amountMinor,
 }: {
   label: string;
+  dateText?: string;
   amountMinor: number;
 }): ReactElement {
   const { formatMoney } = useFormats();
   return (
     <View accessible style={styles.row}>
-      <Text variant="secondary" color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="secondary" color="textSecondary">
+          {dateText === undefined ? label : `${label}:`}
+        </Text>
+        {dateText !== undefined && (
+          <Text variant="secondary" color="textSecondary">
+            {dateText}
+          </Text>
+        )}
+      </View>
       <Text variant="secondaryHeavy" isTabular>
         {formatMoney(amountMinor)}
       </Text>

@@ -9,7 +9,7 @@ import { useFormats } from '@/contexts/LocaleContext';
 
 type Trend = 'increase' | 'decrease' | 'noChange';
 
-/** A decrease is neutral, because a period that is still running usually trails a finished one. */
+/** A decrease is neutral, because today's visits may not be completed yet. */
 const TREND_STYLES: Record<Trend, { icon: IconName; tone: Tone }> = {
   increase: { icon: 'trending-up', tone: 'success' },
   decrease: { icon: 'trending-down', tone: 'neutral' },

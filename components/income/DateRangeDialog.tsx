@@ -11,8 +11,8 @@ import { SPACING } from '@/constants/tokens';
 import { useFormats } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useClock';
 import { useCompletedVisitRange } from '@/hooks/useIncome';
-import { createOrderedRange, formatDateRange, getYear, getYearRange } from '@/lib/income/periods';
-import type { DateRange, LocalDate } from '@/utils/localDate';
+import { createOrderedRange, formatDateRange, getYearRange } from '@/lib/income/periods';
+import { getYear, type DateRange, type LocalDate } from '@/utils/localDate';
 
 interface DateRangeDialogProps {
   initialRange: DateRange;

@@ -39,7 +39,7 @@ export function IncomeSummaryCard({ report, onShiftPeriod }: IncomeSummaryCardPr
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
-  const { range, buckets, granularity, visitCount, previousTotalMinor } = report;
+  const { range, buckets, granularity, visitCount, previousRange, previousTotalMinor } = report;
   const changePercent = getChangePercent(report);
   const averageMinor = getAverageMinor(report);
   // A single day has no chart.
@@ -83,7 +83,8 @@ export function IncomeSummaryCard({ report, onShiftPeriod }: IncomeSummaryCardPr
       )}
       {peak && (
         <AmountRow
-          label={`${t(`income.peak.${granularity}`)}: ${formatBucketDate(peak.date, granularity, formats)}`}
+          label={t(`income.peak.${granularity}`)}
+          dateText={formatBucketDate(peak.date, granularity, formats)}
           amountMinor={peak.totalMinor}
         />
       )}
@@ -91,7 +92,11 @@ export function IncomeSummaryCard({ report, onShiftPeriod }: IncomeSummaryCardPr
         <AmountRow label={t('income.average')} amountMinor={averageMinor} />
       )}
       {previousTotalMinor > 0 && (
-        <AmountRow label={t('income.previousPeriod')} amountMinor={previousTotalMinor} />
+        <AmountRow
+          label={t('income.comparedWith')}
+          dateText={formatDateRange(previousRange, today, formats)}
+          amountMinor={previousTotalMinor}
+        />
       )}
     </Card>
   );

@@ -4,6 +4,9 @@ test('income', async ({ app, capture }) => {
   const { t } = app;
   await app.open('demo');
   await app.openSection('Income');
+  await app.findText(t('income.byProcedure')).waitFor();
+  await capture('income-week-in-progress');
+
   await app.press(t('income.previousPeriod'));
   await capture('income-week');
 

@@ -1,7 +1,6 @@
 import type { Formats } from '@/lib/formats';
 import type { Granularity } from '@/lib/income/buckets';
-import { getYear } from '@/lib/income/periods';
-import type { LocalDate } from '@/utils/localDate';
+import { getYear, type LocalDate } from '@/utils/localDate';
 
 /** Spans `bucketCount` adjacent bars and names the first of them. */
 interface AxisLabel {

@@ -1,8 +1,9 @@
 import type { Formats } from '@/lib/formats';
-import { countDays, countMonths, getYear, getYearRange } from '@/lib/income/periods';
+import { countDays, countMonths, getYearRange } from '@/lib/income/periods';
 import {
   addLocalMonths,
   getMonthRange,
+  getYear,
   listDates,
   type DateRange,
   type LocalDate,

@@ -17,8 +17,12 @@ function addCompletedVisit(startAt, priceMinor, columns = {}) {
   return addVisit(workspace, { status: 'completed', startAt, priceMinor, ...columns });
 }
 
+function loadReport(range, today = '2027-06-01') {
+  return loadIncomeReport(workspace, range, today);
+}
+
 async function loadTotalMinor(range) {
-  return (await loadIncomeReport(workspace, range)).totalMinor;
+  return (await loadReport(range)).totalMinor;
 }
 
 beforeEach(async () => {
@@ -32,7 +36,7 @@ describe('the total', () => {
     await addVisit(workspace, { status: 'planned', priceMinor: 80_00 });
     await addVisit(workspace, { status: 'cancelled', priceMinor: 30_00 });
 
-    expect(await loadIncomeReport(workspace, JANUARY)).toMatchObject({
+    expect(await loadReport(JANUARY)).toMatchObject({
       totalMinor: 50_00,
       visitCount: 1,
     });
@@ -76,7 +80,14 @@ describe('the total', () => {
   test('of the previous period covers the whole previous month', async () => {
     await addCompletedVisit('2027-01-01T09:00', 40_00);
 
-    expect((await loadIncomeReport(workspace, FEBRUARY)).previousTotalMinor).toBe(40_00);
+    expect((await loadReport(FEBRUARY)).previousTotalMinor).toBe(40_00);
+  });
+
+  test('of the previous period stops at the day that a month in progress has reached', async () => {
+    await addCompletedVisit('2027-01-10T23:45', 40_00);
+    await addCompletedVisit('2027-01-11T09:00', 500_00);
+
+    expect((await loadReport(FEBRUARY, '2027-02-10')).previousTotalMinor).toBe(40_00);
   });
 });
 
@@ -85,7 +96,7 @@ describe('buckets', () => {
     await addCompletedVisit('2027-01-12T09:00', 50_00);
     await addCompletedVisit('2027-01-12T15:00', 25_50);
 
-    const report = await loadIncomeReport(workspace, { from: '2027-01-11', to: '2027-01-12' });
+    const report = await loadReport({ from: '2027-01-11', to: '2027-01-12' });
 
     expect(report.buckets).toEqual([
       { date: '2027-01-11', totalMinor: 0 },
@@ -97,7 +108,7 @@ describe('buckets', () => {
     await addCompletedVisit('2026-11-14T09:00', 10_00);
     await addCompletedVisit('2026-11-15T09:00', 20_00);
 
-    const report = await loadIncomeReport(workspace, { from: '2026-11-15', to: '2027-01-12' });
+    const report = await loadReport({ from: '2026-11-15', to: '2027-01-12' });
 
     expect(report.buckets).toEqual([
       { date: '2026-11-01', totalMinor: 20_00 },
@@ -110,7 +121,7 @@ describe('buckets', () => {
     await addCompletedVisit('2025-03-01T09:00', 10_00);
     await addCompletedVisit('2025-09-01T09:00', 20_00);
 
-    const report = await loadIncomeReport(workspace, { from: '2023-06-01', to: '2027-01-12' });
+    const report = await loadReport({ from: '2023-06-01', to: '2027-01-12' });
 
     expect(report.buckets.map(({ totalMinor }) => totalMinor)).toEqual([0, 0, 30_00, 0, 0]);
   });
@@ -122,7 +133,7 @@ describe('the breakdown', () => {
     await addCompletedVisit('2027-01-11T10:00', 50_00, { procedureName: 'Facial massage' });
     await addCompletedVisit('2027-01-11T11:00', 50_00, { procedureName: 'Facial massage' });
 
-    expect((await loadIncomeReport(workspace, JANUARY)).procedures).toMatchObject([
+    expect((await loadReport(JANUARY)).procedures).toMatchObject([
       { name: 'Facial massage', visitCount: 2, totalMinor: 100_00 },
       { name: 'Chemical peel', visitCount: 1, totalMinor: 90_00 },
     ]);
@@ -133,14 +144,14 @@ describe('the breakdown', () => {
     await addCompletedVisit('2027-01-20T09:00', 60_00, { procedureNameSnapshot: 'Acid peel' });
     await addCompletedVisit('2027-01-06T09:00', 60_00, { procedureNameSnapshot: 'Peel' });
 
-    expect((await loadIncomeReport(workspace, JANUARY)).procedures).toMatchObject([
+    expect((await loadReport(JANUARY)).procedures).toMatchObject([
       { name: 'Acid peel', visitCount: 3 },
     ]);
   });
 });
 
 test('every statement of a report searches the index on status and start', async () => {
-  const planSteps = await listPlanSteps(workspace, () => loadIncomeReport(workspace, JANUARY));
+  const planSteps = await listPlanSteps(workspace, () => loadReport(JANUARY));
 
   expect(planSteps.filter((step) => step.includes(' visits'))).toEqual(
     Array(3).fill(expect.stringContaining('(status=? AND start_at>? AND start_at<?)')),

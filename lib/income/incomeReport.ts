@@ -9,9 +9,9 @@ import {
   type Granularity,
   type IncomeBucket,
 } from '@/lib/income/buckets';
-import { shiftRange } from '@/lib/income/periods';
+import { getComparisonRange } from '@/lib/income/periods';
 import type { Workspace } from '@/lib/workspace';
-import { getDatePart, getDateTimeBounds, type DateRange } from '@/utils/localDate';
+import { getDatePart, getDateTimeBounds, type DateRange, type LocalDate } from '@/utils/localDate';
 
 export interface ProcedureIncome {
   procedureId: string;
@@ -25,7 +25,8 @@ export interface IncomeReport {
   range: DateRange;
   totalMinor: number;
   visitCount: number;
-  /** The total of the equally long range that precedes `range`. */
+  /** See `getComparisonRange`. */
+  previousRange: DateRange;
   previousTotalMinor: number;
   granularity: Granularity;
   /** One for each day, month or year of `range`, including those without income. */
@@ -88,21 +89,24 @@ function loadProcedureIncomes(orm: Orm, range: DateRange): Promise<ProcedureInco
 export async function loadIncomeReport(
   workspace: Workspace,
   range: DateRange,
+  today: LocalDate,
 ): Promise<IncomeReport> {
   if (range.from > range.to) {
     throw new RangeError(`range.from=${range.from} is after range.to=${range.to}`);
   }
   const { orm } = workspace.database;
   const granularity = selectGranularity(range);
+  const previousRange = getComparisonRange(range, today);
   const [procedures, buckets, previousTotalMinor] = await Promise.all([
     loadProcedureIncomes(orm, range),
     loadBuckets(orm, range, granularity),
-    loadTotalMinor(orm, shiftRange(range, -1)),
+    loadTotalMinor(orm, previousRange),
   ]);
   return {
     range,
     totalMinor: procedures.reduce((sum, { totalMinor }) => sum + totalMinor, 0),
     visitCount: procedures.reduce((sum, { visitCount }) => sum + visitCount, 0),
+    previousRange,
     previousTotalMinor,
     granularity,
     buckets,

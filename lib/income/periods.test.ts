@@ -5,6 +5,7 @@ import { createFormats } from '@/lib/formats';
 import {
   createOrderedRange,
   formatDateRange,
+  getComparisonRange,
   getPeriodRange,
   shiftRange,
 } from '@/lib/income/periods';
@@ -75,4 +76,16 @@ test.each([
   expect(formatDateRange({ from, to }, TODAY, formats).replace(/\s/g, ' ')).toMatch(
     expectedPattern,
   );
+});
+
+test.each([
+  ['2027-02-20', '2027-02-28'],
+  ['2027-03-01', '2027-02-01'],
+  ['2027-03-12', '2027-02-12'],
+  ['2027-03-30', '2027-02-28'],
+  ['2027-04-05', '2027-02-28'],
+])('on %s, March is compared with February up to %s', (today, expectedDate) => {
+  const march = { from: '2027-03-01', to: '2027-03-31' };
+
+  expect(getComparisonRange(march, today)).toEqual({ from: '2027-02-01', to: expectedDate });
 });

@@ -5,6 +5,8 @@ import {
   countDaysBetween,
   getMonthRange,
   getWeekRange,
+  getYear,
+  isInSameYear,
   type DateRange,
   type LocalDate,
   type WeekdayIndex,
@@ -17,10 +19,6 @@ export type PeriodKind = (typeof PERIOD_KINDS)[number];
 export type Period =
   | { kind: Exclude<PeriodKind, 'custom'>; offset: number }
   | { kind: 'custom'; offset: number; range: DateRange };
-
-export function getYear(date: LocalDate): number {
-  return Number(date.slice(0, 4));
-}
 
 export function getYearRange(year: number): DateRange {
   return { from: `${year}-01-01`, to: `${year}-12-31` };
@@ -60,6 +58,19 @@ export function shiftRange(range: DateRange, offset: number): DateRange {
   return { from: addLocalDays(from, dayCount), to: addLocalDays(to, dayCount) };
 }
 
+/**
+ * The range that `range` is compared with: the preceding one of the same length. While `range` is
+ * in progress, only as many days of it as have elapsed by `today`.
+ */
+export function getComparisonRange(range: DateRange, today: LocalDate): DateRange {
+  const previousRange = shiftRange(range, -1);
+  const isInProgress = range.from <= today && today < range.to;
+  if (!isInProgress) return previousRange;
+  const matchingDate = addLocalDays(previousRange.from, countDaysBetween(range.from, today));
+  // The preceding month can have fewer days than have elapsed.
+  return matchingDate < previousRange.to ? { ...previousRange, to: matchingDate } : previousRange;
+}
+
 export function getPeriodRange(
   period: Period,
   today: LocalDate,
@@ -87,7 +98,7 @@ export function formatDateRange(
   if (isSameRange(range, getYearRange(getYear(from)))) return String(getYear(from));
   if (isSameRange(range, getMonthRange(from))) return formatDate(from, 'monthYear');
 
-  const isInCurrentYear = getYear(from) === getYear(today) && getYear(to) === getYear(today);
+  const isInCurrentYear = isInSameYear(from, today) && isInSameYear(to, today);
   if (from === to) return formatDate(from, isInCurrentYear ? 'weekdayDayMonth' : 'medium');
   const style = isInCurrentYear ? 'dayMonth' : 'medium';
   // No-break spaces let a long range wrap only at the dash.
