@@ -78,7 +78,7 @@ function useNoteDraft(visit: Visit, field: NoteField): NoteDraft {
     return () => clearTimeout(timeoutId);
   }, [text, isUnsaved]);
   useEffect(() => device.subscribeToSuspend(() => autosaveLatestText()), [device]);
-  // The card unmounts without leaving its screen when a reminder opens another visit.
+  // Covers an unmount without a `beforeRemove` event, as after an error caught by the boundary.
   useEffect(() => () => autosaveLatestText(), []);
 
   return {

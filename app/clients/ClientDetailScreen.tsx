@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { SectionScreenProps } from '@/app/navigation/routes';
 import { ClientRecord } from '@/components/clients/ClientRecord';
-import { DeletedClientState } from '@/components/clients/DeletedClientState';
+import { DeletedRecordState } from '@/components/ui/DeletedRecordState';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { QueryView } from '@/components/ui/QueryView';
@@ -27,7 +27,9 @@ export function ClientDetailScreen({ route }: SectionScreenProps<'ClientDetail'>
           <DetailHeader title={t('clients.detail.title')} />
         </View>
       )}
-      <QueryView query={overviewQuery}>{() => <DeletedClientState />}</QueryView>
+      <QueryView query={overviewQuery}>
+        {() => <DeletedRecordState title={t('clients.deletedTitle')} />}
+      </QueryView>
     </View>
   );
 }

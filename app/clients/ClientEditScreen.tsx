@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ModalScreenProps } from '@/app/navigation/routes';
 import { ClientForm } from '@/components/clients/ClientForm';
-import { DeletedClientState } from '@/components/clients/DeletedClientState';
+import { DeletedRecordState } from '@/components/ui/DeletedRecordState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { useClient } from '@/hooks/useClients';
@@ -22,9 +22,10 @@ function NewClientForm({ navigation, route }: ScreenProps): ReactElement {
   }
 
   function openClient(clientId: string): void {
-    // A whole state replaces whichever record was open in the section.
-    const routes = [{ name: 'Home' }, { name: 'ClientDetail', params: { clientId } }];
-    navigation.popTo('Sections', { screen: 'Clients', params: { state: { routes } } });
+    navigation.popTo('Sections', {
+      screen: 'Clients',
+      params: { screen: 'ClientDetail', params: { clientId }, initial: false },
+    });
   }
 
   return (
@@ -50,7 +51,9 @@ function ExistingClientForm({
   if (!clientQuery.data) {
     return (
       <ModalScreen title={t('clients.form.editTitle')} onClose={onClose}>
-        <QueryView query={clientQuery}>{() => <DeletedClientState />}</QueryView>
+        <QueryView query={clientQuery}>
+          {() => <DeletedRecordState title={t('clients.deletedTitle')} />}
+        </QueryView>
       </ModalScreen>
     );
   }

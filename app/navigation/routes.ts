@@ -22,7 +22,7 @@ export type DetailRoute =
 
 export type SectionName = 'Schedule' | 'Clients' | 'Procedures' | 'Income' | 'Settings';
 type SectionParams = NavigatorScreenParams<SectionStackParams>;
-type ScheduleParams = SectionParams & {
+type ScheduleParams = (SectionParams | { screen?: never }) & {
   /** A visit to show in the list, on its day. */
   revealedVisit?: { id: string; date: LocalDate };
 };

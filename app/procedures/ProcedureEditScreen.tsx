@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ModalScreenProps } from '@/app/navigation/routes';
 import { ProcedureForm } from '@/components/procedures/ProcedureForm';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { DeletedRecordState } from '@/components/ui/DeletedRecordState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { useCatalog } from '@/hooks/useProcedures';
@@ -33,11 +32,7 @@ export function ProcedureEditScreen({
       onClose={navigation.goBack}
     >
       <QueryView query={catalogQuery}>
-        {() => (
-          <EmptyState icon="delete-outline" title={t('errors.recordMissing')}>
-            <Button label={t('procedures.backToList')} onPress={navigation.goBack} />
-          </EmptyState>
-        )}
+        {() => <DeletedRecordState title={t('errors.recordMissing')} />}
       </QueryView>
     </ModalScreen>
   );

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { ListDetailStack } from '@/app/navigation/ListDetailStack';
 import type { SectionTabParams } from '@/app/navigation/routes';
@@ -17,10 +18,17 @@ interface Selection {
   revealedVisitId?: string;
 }
 
-export function ScheduleSection({
-  navigation,
-  route,
-}: BottomTabScreenProps<SectionTabParams, 'Schedule'>): ReactElement {
+type ScheduleSectionProps = BottomTabScreenProps<SectionTabParams, 'Schedule'>;
+
+/** Targets the stack itself: nested `screen` params would bypass the guard of an unsaved note. */
+function closeDetailScreens(navigation: ScheduleSectionProps['navigation']): void {
+  const stack = navigation.getState().routes.find(({ name }) => name === 'Schedule')?.state;
+  if (stack && stack.routes.length > 1) {
+    navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
+  }
+}
+
+export function ScheduleSection({ navigation, route }: ScheduleSectionProps): ReactElement {
   const today = useToday();
   const isWide = useIsWideLayout();
   const [selection, setSelection] = useState<Selection>({ date: null });
@@ -35,8 +43,12 @@ export function ScheduleSection({
   function selectDate(date: LocalDate): void {
     changeSelection(date);
     // The open card belongs to the previous day, so the detail pane returns to the overview.
-    if (isWide) navigation.navigate('Schedule', { screen: 'Home', pop: true });
+    if (isWide) closeDetailScreens(navigation);
   }
+
+  useEffect(() => {
+    if (revealedVisit) closeDetailScreens(navigation);
+  }, [revealedVisit, navigation]);
 
   if (revealedVisit && revealedVisit !== handledVisit) {
     setHandledVisit(revealedVisit);

@@ -18,6 +18,7 @@ import { createWorkspace, enterReadOnlyMode } from '@/tests/support/workspace';
 
 let workspace;
 let visitId;
+let otherVisitId;
 
 beforeEach(async () => {
   const preparedWorkspace = await createWorkspace();
@@ -27,7 +28,7 @@ beforeEach(async () => {
     priceMinor: 6000,
     reminderOffsetMin: 60,
   });
-  await addVisit(preparedWorkspace, { clientId, startAt: '2027-01-12T14:00' });
+  otherVisitId = await addVisit(preparedWorkspace, { clientId, startAt: '2027-01-12T14:00' });
   workspace = await launchApp(preparedWorkspace);
   await press(/^10:00/);
 });
@@ -129,6 +130,46 @@ describe('a note that cannot be saved', () => {
     await press('Save');
     expect(screen.getByText('Use at most 10,000 characters.')).toBeOnTheScreen();
     expect(await loadNote()).toBeNull();
+  });
+
+  test('survives a failed reload of the card', async () => {
+    const longNote = 'a'.repeat(MAX_TEXT_LENGTH + 1);
+    await typeNote(longNote);
+    await workspace.database.orm.run(sql`drop table allergies`);
+    await press('Completed', 'radio');
+    expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note after')).toHaveDisplayValue(longNote);
+  });
+
+  test('survives the reminder of another visit that is tapped above the Paywall', async () => {
+    await typeNote();
+    await act(() => enterReadOnlyMode(workspace));
+    await press('Done');
+    act(() => workspace.services.notifications.tap(`visit-${otherVisitId}`));
+    await flushUpdates();
+    expect(screen.getByRole('button', { name: 'Note after: Add a note' })).toBeOnTheScreen();
+    await press('Back');
+    expect(screen.getByLabelText('Note after')).toHaveDisplayValue('Mild redness');
+  });
+
+  test('stays below a client who is added beside it', async () => {
+    setWindowSize(TABLET);
+    await openSection('Clients');
+    await press(/^Marta Nowak/);
+    await press(/^Chemical peel.*€60/);
+    await typeNote('a'.repeat(MAX_TEXT_LENGTH + 1));
+    await press('Add client');
+    await typeText('Full name', 'Lea Brandt');
+    await press('Save client');
+    await press('Back');
+    expect(screen.getByText('Use at most 10,000 characters.')).toBeOnTheScreen();
+  });
+
+  test('asks before another day closes its card', async () => {
+    setWindowSize(TABLET);
+    await typeNote('a'.repeat(MAX_TEXT_LENGTH + 1));
+    await press(/ 13 January/, 'radio');
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('survives the Paywall and saves after a purchase', async () => {

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ModalScreenProps } from '@/app/navigation/routes';
+import { DeletedRecordState } from '@/components/ui/DeletedRecordState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { QueryView } from '@/components/ui/QueryView';
-import { MissingVisitState } from '@/components/visits/MissingVisitState';
 import { VisitForm, type SavedVisit } from '@/components/visits/VisitForm';
 import { useFeedback } from '@/contexts/FeedbackContext';
 import { useFormats } from '@/contexts/LocaleContext';
@@ -24,7 +24,7 @@ function revealInSchedule(
 ): void {
   navigation.popTo('Sections', {
     screen: 'Schedule',
-    params: { screen: 'Home', pop: true, revealedVisit: { id, date: getDatePart(startAt) } },
+    params: { revealedVisit: { id, date: getDatePart(startAt) } },
   });
 }
 
@@ -90,7 +90,9 @@ function ExistingVisit({
   if (!visit) {
     return (
       <ModalScreen title={t('visits.editTitle')} onClose={() => navigation.goBack()}>
-        <QueryView query={visitQuery}>{() => <MissingVisitState />}</QueryView>
+        <QueryView query={visitQuery}>
+          {() => <DeletedRecordState title={t('visits.deletedTitle')} />}
+        </QueryView>
       </ModalScreen>
     );
   }

@@ -2,6 +2,8 @@ import { defineTranslations } from '@/data/translations/defineTranslations';
 
 export const visits = defineTranslations({
   en: {
+    title: 'Visit',
+    reloadFailed: 'This may be out of date. Tap to load it again.',
     newTitle: 'New visit',
     editTitle: 'Edit visit',
     save: 'Save visit',
@@ -40,9 +42,11 @@ export const visits = defineTranslations({
       '{{name}}, {{date}}: the visit, its notes and its face maps will be deleted for good. Its photos stay in the client’s record.',
     deleteIncomeText: 'Your income will be {{amount}} lower.',
     deleted: 'Visit deleted',
-    missingTitle: 'This visit has been deleted',
+    deletedTitle: 'This visit has been deleted',
   },
   uk: {
+    title: 'Візит',
+    reloadFailed: 'Дані можуть бути застарілі. Торкніться, щоб оновити.',
     newTitle: 'Новий візит',
     editTitle: 'Редагування візиту',
     save: 'Зберегти візит',
@@ -83,9 +87,11 @@ export const visits = defineTranslations({
       '{{name}}, {{date}}: візит, його примітки та карти обличчя буде видалено назавжди. Фото залишаться в картці клієнта.',
     deleteIncomeText: 'Ваш дохід зменшиться на {{amount}}.',
     deleted: 'Візит видалено',
-    missingTitle: 'Цей візит видалено',
+    deletedTitle: 'Цей візит видалено',
   },
   pl: {
+    title: 'Wizyta',
+    reloadFailed: 'Dane mogą być nieaktualne. Dotknij, aby odświeżyć.',
     newTitle: 'Nowa wizyta',
     editTitle: 'Edycja wizyty',
     save: 'Zapisz wizytę',
@@ -126,9 +132,11 @@ export const visits = defineTranslations({
       '{{name}}, {{date}}: wizyta, jej notatki i mapy twarzy zostaną trwale usunięte. Zdjęcia zostaną w karcie klienta.',
     deleteIncomeText: 'Przychód zmniejszy się o {{amount}}.',
     deleted: 'Usunięto wizytę',
-    missingTitle: 'Ta wizyta została usunięta',
+    deletedTitle: 'Ta wizyta została usunięta',
   },
   de: {
+    title: 'Termin',
+    reloadFailed: 'Die Angaben sind eventuell veraltet. Zum Neuladen tippen.',
     newTitle: 'Neuer Termin',
     editTitle: 'Termin bearbeiten',
     save: 'Termin speichern',
@@ -158,15 +166,15 @@ export const visits = defineTranslations({
     reminderSet: 'Erinnerung {{offset}}',
     noReminder: 'Keine Erinnerung',
     bookAgain: 'Folgetermin buchen',
-    openClient: 'Kundenkartei öffnen',
+    openClient: 'Kundenkarte öffnen',
     addNote: 'Notiz hinzufügen',
     noteNotSaved: 'Diese Notiz ist noch nicht gespeichert.',
     deleteAction: 'Termin löschen',
     deleteTitle: 'Diesen Termin löschen?',
     deleteText:
-      '{{name}}, {{date}}: Der Termin, seine Notizen und seine Gesichtskarten werden endgültig gelöscht. Die Fotos bleiben in der Kundenkartei.',
+      '{{name}}, {{date}}: Der Termin, seine Notizen und seine Gesichtskarten werden endgültig gelöscht. Die Fotos bleiben in der Kundenkarte.',
     deleteIncomeText: 'Ihr Umsatz verringert sich um {{amount}}.',
     deleted: 'Termin gelöscht',
-    missingTitle: 'Dieser Termin wurde gelöscht',
+    deletedTitle: 'Dieser Termin wurde gelöscht',
   },
 });

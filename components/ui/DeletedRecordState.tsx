@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-export function MissingVisitState(): ReactElement {
+/** Fills a screen whose record was deleted elsewhere in the app. */
+export function DeletedRecordState({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState icon="calendar-remove" title={t('visits.missingTitle')}>
+    <EmptyState icon="delete-outline" tone="neutral" title={title}>
       <Button icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />
     </EmptyState>
   );
