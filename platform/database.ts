@@ -18,6 +18,6 @@ export interface DatabaseDriver {
    * Absent files are skipped, so a second call finishes an interrupted one.
    */
   moveMainAside: (targetDirectory: string) => Promise<void>;
-  /** Moves the database file at `sourcePath` into the place of the absent main database. */
+  /** Moves the database file at `sourcePath` to the path of the absent main database. */
   installMain: (sourcePath: string) => Promise<void>;
 }

@@ -151,17 +151,17 @@ test('a photo follows a visit that was moved to another client', async () => {
   expect(await listPhotoRows(workspace)).toMatchObject([{ ...destination, clientId }]);
 });
 
-test('a sweep that starts between the file and its row keeps the photo', async () => {
+test('an orphan removal that starts between the file and its row keeps the photo', async () => {
   const { fileSystem } = workspace.services;
   const { copyFromUri } = fileSystem;
-  const sweeps = [];
+  const pendingRemovals = [];
   jest.spyOn(fileSystem, 'copyFromUri').mockImplementation(async (sourceUri, targetPath) => {
     await copyFromUri(sourceUri, targetPath);
-    sweeps.push(workspace.enqueuePhotoTask(() => removeOrphanPhotoFiles(workspace)));
+    pendingRemovals.push(workspace.enqueuePhotoTask(() => removeOrphanPhotoFiles(workspace)));
   });
 
   await addImages([createJpegBytes()]);
-  await Promise.all(sweeps);
+  await Promise.all(pendingRemovals);
 
   expect(listPhotoFileNames(workspace)).toHaveLength(1);
 });

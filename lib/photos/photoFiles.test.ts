@@ -5,7 +5,7 @@ import { listPhotoFileNames } from '@/tests/support/photos';
 import { addClient, addPhoto } from '@/tests/support/records';
 import { createWorkspace } from '@/tests/support/workspace';
 
-test('the sweep removes files and directories without a row, and keeps photos', async () => {
+test('orphan removal removes files and directories without a row, and keeps photos', async () => {
   const workspace = await createWorkspace();
   const { fileSystem } = workspace.services;
   const photoDirectory = getPhotoDirectory(fileSystem);
@@ -20,11 +20,11 @@ test('the sweep removes files and directories without a row, and keeps photos', 
   ]);
 });
 
-test('the sweep accepts an absent photo directory', async () => {
+test('orphan removal accepts an absent photo directory', async () => {
   await expect(removeOrphanPhotoFiles(await createWorkspace())).resolves.toBeUndefined();
 });
 
-test('the sweep removes nothing when the rows cannot be read', async () => {
+test('orphan removal removes nothing when the rows cannot be read', async () => {
   const workspace = await createWorkspace();
   await addPhoto(workspace, { clientId: await addClient(workspace) });
   await closeWorkspace(workspace);

@@ -9,7 +9,7 @@ async function remove(path: string): Promise<void> {
   if (!(await RNFS.exists(path))) return;
   await RNFS.unlink(path);
   // On Android `unlink` resolves after a failed deletion too.
-  if (await RNFS.exists(path)) throw new Error(`unlink left path=${path} in place`);
+  if (await RNFS.exists(path)) throw new Error(`path=${path} still exists after unlink`);
 }
 
 export const fileSystem: FileSystem = {
