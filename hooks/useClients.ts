@@ -1,13 +1,8 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useSettings } from '@/contexts/SettingsContext';
-import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { useToday } from '@/hooks/useClock';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useWorkspaceQuery } from '@/hooks/useWorkspaceQuery';
 import { loadUpcomingBirthdays, type BirthdayClient } from '@/lib/clients/birthdays';
 import {
@@ -21,51 +16,6 @@ import { loadClient, type ClientWithAllergies } from '@/lib/clients/clients';
 import { loadDuePage, type DueClient } from '@/lib/clients/dueClients';
 import { findNamesWithContact, type ContactQuery } from '@/lib/clients/duplicateContacts';
 import { loadLotVisits, type LotVisit } from '@/lib/clients/lotSearch';
-import type { Page } from '@/lib/clients/paging';
-import type { ChangeTopic, Workspace } from '@/lib/workspace';
-
-/** The items of the pages loaded so far, in the shape that `QueryView` takes. */
-export interface PagedQuery<Item> {
-  data: Item[] | undefined;
-  isError: boolean;
-  refetch: () => unknown;
-  loadNextPage: () => void;
-}
-
-interface PagedQueryOptions<Item> {
-  queryKey: QueryKey;
-  topics: readonly ChangeTopic[];
-  loadPage: (workspace: Workspace, offset: number) => Promise<Page<Item>>;
-  keepsPreviousData?: boolean;
-}
-
-function joinPages<Item>({ pages }: { pages: Page<Item>[] }): Item[] {
-  return pages.flatMap(({ items }) => items);
-}
-
-function usePagedQuery<Item>({
-  queryKey,
-  topics,
-  loadPage,
-  keepsPreviousData = false,
-}: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const workspace = useWorkspace();
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => loadPage(workspace, pageParam),
-    meta: { topics },
-    initialPageParam: 0,
-    getNextPageParam: (page) => page.nextOffset,
-    select: joinPages,
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-  });
-
-  function loadNextPage(): void {
-    // Cancelling a reload in progress would leave the earlier pages stale.
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-  }
-  return { data, isError, refetch, loadNextPage };
-}
 
 /** The data is null for a deleted client, and undefined while `clientId` is. */
 export function useClient(

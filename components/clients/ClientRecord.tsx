@@ -21,7 +21,7 @@ import { StatCard } from '@/components/ui/StatCard';
 import { SPACING } from '@/constants/tokens';
 import { useOpenDetail } from '@/contexts/DetailNavigationContext';
 import { useFormats } from '@/contexts/LocaleContext';
-import type { PagedQuery } from '@/hooks/useClients';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useWriteGuard } from '@/hooks/useWrite';
 import type { ClientOverview, HistoryVisit } from '@/lib/clients/clientHistory';
 
