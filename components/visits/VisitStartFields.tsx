@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FormField } from '@/components/forms/FormField';
 import { DayPickerDialog } from '@/components/schedule/DayPickerDialog';
@@ -12,16 +12,23 @@ import { useFormats } from '@/contexts/LocaleContext';
 import { useToday } from '@/hooks/useClock';
 import { formatVisitDate } from '@/lib/visits/visitTimes';
 
+/** Fits a date with its weekday on one line. With large text the two fields stack. */
+const MIN_FIELD_WIDTH = 136;
+
+const styles = StyleSheet.create({ fields: { flexWrap: 'wrap' } });
+
 export function VisitStartFields({ control }: { control: VisitControl }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
   const closePicker = (): void => setOpenPicker(null);
 
   return (
-    <View style={layoutStyles.columns}>
-      <FormField control={control} name="date" label={t('visits.date')} style={layoutStyles.fill}>
+    <View style={[layoutStyles.columns, styles.fields]}>
+      <FormField control={control} name="date" label={t('visits.date')} style={fieldStyle}>
         {({ value, onChange }) => (
           <>
             <SelectButton
@@ -36,7 +43,7 @@ export function VisitStartFields({ control }: { control: VisitControl }): ReactE
           </>
         )}
       </FormField>
-      <FormField control={control} name="time" label={t('visits.start')} style={layoutStyles.fill}>
+      <FormField control={control} name="time" label={t('visits.start')} style={fieldStyle}>
         {({ value, onChange }) => (
           <>
             <SelectButton
