@@ -45,9 +45,9 @@ export const schedule = defineTranslations({
     openVisit: 'Відкрити візит',
     noUpcomingTitle: 'Майбутніх візитів немає',
     noUpcomingText: 'Тут з’явиться наступний клієнт і його алергії.',
-    overdueNotice_one: '{{count}} минулий візит досі заплановано',
-    overdueNotice_few: '{{count}} минулі візити досі заплановано',
-    overdueNotice_many: '{{count}} минулих візитів досі заплановано',
+    overdueNotice_one: '{{count}} минулий візит досі запланований',
+    overdueNotice_few: '{{count}} минулі візити досі заплановані',
+    overdueNotice_many: '{{count}} минулих візитів досі заплановані',
     overdueNotice_other: '{{count}} минулого візиту досі заплановано',
     overdueTitle: 'Досі заплановані',
     overdueText:
@@ -81,7 +81,7 @@ export const schedule = defineTranslations({
     overdueText:
       'Te minione wizyty nie są wliczone do przychodu. Dotknij statusu raz, jeśli wizyta się odbyła, a dwa razy, jeśli została odwołana.',
     overdueEmptyTitle: 'Wszystko aktualne',
-    overdueEmptyText: 'Każda miniona wizyta jest odbyta lub odwołana.',
+    overdueEmptyText: 'Wszystkie minione wizyty odbyły się lub zostały odwołane.',
   },
   de: {
     addVisit: 'Termin anlegen',

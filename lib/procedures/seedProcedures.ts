@@ -16,7 +16,7 @@ interface SeedProcedure {
   prices: { EUR: number } & Record<string, number>;
 }
 
-const CATALOGUES: Record<Language, SeedProcedure[]> = { en, uk, pl, de };
+const CATALOGS: Record<Language, SeedProcedure[]> = { en, uk, pl, de };
 
 export async function seedProcedures(
   transaction: Orm,
@@ -24,7 +24,7 @@ export async function seedProcedures(
   generateUuid: () => string,
 ): Promise<void> {
   await transaction.insert(procedures).values(
-    CATALOGUES[language].map(({ name, durationMin, repeatDays, prices }) => ({
+    CATALOGS[language].map(({ name, durationMin, repeatDays, prices }) => ({
       id: generateUuid(),
       name,
       nameKey: buildUniquenessKey(name),
