@@ -182,13 +182,13 @@ describe('for a deleted visit', () => {
   });
 
   test('a message replaces the chart', () => {
-    expect(screen.getByText(/^The visit was deleted/)).toBeOnTheScreen();
+    expect(screen.getByText('This visit has been deleted')).toBeOnTheScreen();
     expect(screen.queryByTestId('face-chart')).toBeNull();
   });
 
   test('Back closes the editor', async () => {
     await press('Back');
-    expect(screen.queryByText(/^The visit was deleted/)).toBeNull();
+    expect(screen.queryByText('This visit has been deleted')).toBeNull();
   });
 });
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ModalScreenProps } from '@/app/navigation/routes';
 import { FaceMapEditor } from '@/components/faceMaps/FaceMapEditor';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { DeletedRecordState } from '@/components/ui/DeletedRecordState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { QueryView } from '@/components/ui/QueryView';
 import { useFaceMapEditorData } from '@/hooks/useFaceMaps';
@@ -26,15 +25,7 @@ export function FaceMapEditorScreen({
   return (
     <ModalScreen title={t('faceMaps.title')} onClose={() => navigation.goBack()}>
       <QueryView query={editorQuery}>
-        {() => (
-          <EmptyState
-            icon="calendar-remove"
-            title={t('errors.recordMissing')}
-            text={t('faceMaps.visitDeletedText')}
-          >
-            <Button label={t('common.back')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        )}
+        {() => <DeletedRecordState title={t('visits.deletedTitle')} />}
       </QueryView>
     </ModalScreen>
   );

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ModalScreenProps, RootStackParams } from '@/app/navigation/routes';
 import { PhotoGroupsGate } from '@/components/photos/PhotoGroupsGate';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { DeletedRecordState } from '@/components/ui/DeletedRecordState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import type { PhotoGroup } from '@/lib/photos/photoQueries';
 
@@ -39,9 +38,7 @@ function ViewerSession({
   if (!currentPhoto) {
     return (
       <ModalScreen onClose={onClose}>
-        <EmptyState icon="image-off" tone="neutral" title={t('photos.viewer.deleted')}>
-          <Button label={t('common.back')} onPress={onClose} />
-        </EmptyState>
+        <DeletedRecordState title={t('photos.viewer.deleted')} />
       </ModalScreen>
     );
   }
