@@ -21,7 +21,8 @@ async function launchWorkspace(services: Services): Promise<Launch> {
     workspace = await openWorkspace(services);
     return { status: 'open', workspace, settings: await loadSettings(workspace) };
   } catch (error) {
-    if (workspace) await closeWorkspace(workspace);
+    // A failed close must not replace `error`, or the splash screen would never end.
+    if (workspace) await Promise.allSettled([closeWorkspace(workspace)]);
     return { status: 'failed', error };
   }
 }

@@ -58,3 +58,21 @@ test('a newer schema asks for an update', async () => {
 
   expect(await screen.findByText('Update Glowfile')).toBeOnTheScreen();
 });
+
+test('appears when the settings cannot be read and closing the database fails too', async () => {
+  const workspace = await createWorkspace();
+  await closeWorkspace(workspace);
+  const { databaseDriver } = workspace.services;
+  const connection = await databaseDriver.openMain();
+  const rejectCall = () => Promise.reject(new Error('disk I/O error'));
+  jest.spyOn(databaseDriver, 'openMain').mockResolvedValue({
+    ...connection,
+    executeQuery: (sql, parameters) =>
+      /^select .*"theme"/.test(sql) ? rejectCall() : connection.executeQuery(sql, parameters),
+    close: rejectCall,
+  });
+
+  await renderApp(workspace.services);
+
+  expect(screen.getByText('Your records did not open')).toBeOnTheScreen();
+});
