@@ -93,6 +93,14 @@ describe('a typed note is saved', () => {
     expect(screen.getByRole('button', { name: 'Note after: Add a note' })).toBeOnTheScreen();
   });
 
+  test('when another day closes the card beside the list', async () => {
+    setWindowSize(TABLET);
+    await typeNote();
+    await press(/ 13 January/, 'radio');
+    expect(await loadNote()).toBe('Mild redness');
+    expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull();
+  });
+
   test('before the form reads the visit', async () => {
     await typeNote();
     await press('Edit');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { procedures, settings, visits } from '@/lib/database/schema';
 import { launchApp, press, typeText } from '@/tests/support/app';
@@ -128,6 +128,14 @@ describe('a new visit', () => {
     expect(screen.getByText(/reminder has passed/)).toBeOnTheScreen();
   });
 
+  test('reports a picked procedure that cannot be read', async () => {
+    await openForm();
+    await press(/^Procedure:/);
+    await workspace.database.orm.run(sql`alter table procedures rename to unreadable_procedures`);
+    await press(/^Chemical peel/);
+    expect(screen.getByRole('button', { name: 'Could not load this' })).toBeOnTheScreen();
+  });
+
   test('asks before a picked client is discarded', async () => {
     await openForm();
     await pickClient('Lea Brandt');
@@ -173,6 +181,14 @@ describe('from a visit card', () => {
     await press('Save visit');
     await press('Show');
     expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName(/28 January/);
+  });
+
+  test('Show closes the card of a visit that was moved', async () => {
+    await openForm('Edit');
+    await pickDate(/28 January/);
+    await press('Save visit');
+    await press('Show');
+    expect(screen.queryByRole('button', { name: 'Book again' })).toBeNull();
   });
 
   test('Book again repeats the visit at the current price, without its notes', async () => {

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,9 @@ import type { RootStackParams } from '@/app/navigation/routes';
 import { FormField } from '@/components/forms/FormField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ClientField, ProcedureField } from '@/components/visits/VisitChoiceFields';
 import { OverlapNotice, PassedReminderNotice } from '@/components/visits/VisitFormNotices';
@@ -38,10 +39,14 @@ const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 export function VisitForm({ visit, initialInput, params, onSaved }: VisitFormProps): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const form = useForm({ defaultValues: initialInput, resolver: valibotResolver(visitSchema) });
+  const form = useForm({
+    defaultValues: initialInput,
+    resolver: createSchemaResolver(visitSchema),
+  });
   const { control, getValues, setValue } = form;
   const { pickedClientId, pickedProcedureId } = params;
-  const pickedProcedure = useProcedure(pickedProcedureId).data;
+  const pickedProcedureQuery = useProcedure(pickedProcedureId);
+  const pickedProcedure = pickedProcedureQuery.data;
   const status = visit?.status ?? 'planned';
 
   useEffect(() => {
@@ -74,6 +79,13 @@ export function VisitForm({ visit, initialInput, params, onSaved }: VisitFormPro
     >
       <ClientField control={control} isLocked={params.clientId !== undefined} />
       <ProcedureField control={control} visit={visit} />
+      {pickedProcedureQuery.isError && (
+        <Notice
+          tone="error"
+          text={t('errors.loadFailedTitle')}
+          onPress={() => void pickedProcedureQuery.refetch()}
+        />
+      )}
       <VisitStartFields control={control} />
       {status !== 'cancelled' && <OverlapNotice control={control} visitId={visit?.id} />}
       <View style={layoutStyles.columns}>
