@@ -9,10 +9,23 @@ async function selectRowAction(app: PreviewPage, name: string, action: string): 
   await app.press(action, 'menuitem');
 }
 
+/** The app's connection sees a change from another one only after the page loads again. */
+async function openAfterStatement(app: PreviewPage, statement: string): Promise<void> {
+  await app.open('empty');
+  await app.page.evaluate(async (sql) => {
+    const connection = await window.glowfile.databaseDriver.openMain();
+    await connection.executeQuery(sql);
+    await connection.close();
+  }, statement);
+  await app.open('empty');
+  await app.openSection('Procedures');
+}
+
 test('procedures', async ({ app, capture }) => {
   const { t } = app;
   await app.open('demo');
   await app.openSection('Procedures');
+  await app.page.getByLabel(t('procedures.search')).waitFor();
   await capture('procedures');
 
   await app.fill(t('procedures.search'), 'Advanced');
@@ -61,6 +74,18 @@ test('procedure in use', async ({ app, capture }) => {
   await app.press(new RegExp(`^${t('procedures.actionsFor', { name: '' })}`));
   await app.press(t('common.delete'), 'menuitem');
   await capture('procedure-in-use');
+});
+
+test('empty price list', async ({ app, capture }) => {
+  await openAfterStatement(app, 'delete from procedures');
+  await app.findText(app.t('procedures.emptyTitle')).waitFor();
+  await capture('procedures-empty');
+});
+
+test('price list load error', async ({ app, capture }) => {
+  await openAfterStatement(app, 'alter table procedures rename to unreadable_procedures');
+  await app.find(app.t('common.retry')).waitFor();
+  await capture('procedures-load-error');
 });
 
 test('procedure picker', async ({ app, capture }) => {

@@ -35,6 +35,19 @@ test('schedule', async ({ app, capture }) => {
   await capture('schedule-overdue-resolved');
 });
 
+test('no overdue visits left', async ({ app, capture }) => {
+  const { t } = app;
+  await app.open('demo');
+  await app.press(t('schedule.overdueNotice', { count: 2 }));
+  for (const clientName of ['Lea Brandt', 'Olena Koval']) {
+    await app.press(new RegExp(`^19:00.*, ${clientName}`));
+    await app.press(t('common.status.completed'), 'radio');
+    await app.press(t('common.back'));
+  }
+  await app.findText(t('schedule.overdueEmptyTitle')).waitFor();
+  await capture('schedule-overdue-empty');
+});
+
 test('schedule in a trial', async ({ app, capture }) => {
   await app.open('empty');
   await capture('schedule-empty');
