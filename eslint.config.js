@@ -10,7 +10,7 @@ const ADAPTER_IMPORTS = {
   message: 'Only entry points import native adapters.',
 };
 const BARREL_IMPORTS = {
-  regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/onest)$',
+  regex: '^(date-fns|@expo-google-fonts/onest)$',
   message: 'Import by subpath: the package root adds all of it to the bundle.',
 };
 const REACT_IMPORTS = {

@@ -1,7 +1,6 @@
 import { Onest_400Regular } from '@expo-google-fonts/onest/400Regular';
 import { Onest_600SemiBold } from '@expo-google-fonts/onest/600SemiBold';
 import { Onest_800ExtraBold } from '@expo-google-fonts/onest/800ExtraBold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { ErrorBoundary } from '@/app/ErrorBoundary';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { RecoveryScreen } from '@/app/recovery/RecoveryScreen';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ICON_FONT_FAMILY } from '@/constants/icons';
 import { FeedbackProvider } from '@/contexts/FeedbackContext';
 import { RecoveryContext } from '@/contexts/RecoveryContext';
 import { DefaultAppearanceProvider, SettingsProvider } from '@/contexts/SettingsContext';
@@ -25,7 +25,7 @@ const FONTS = {
   Onest_400Regular,
   Onest_600SemiBold,
   Onest_800ExtraBold,
-  ...MaterialCommunityIcons.font,
+  [ICON_FONT_FAMILY]: require('@mdi/font/fonts/materialdesignicons-webfont.ttf'),
 };
 
 function LaunchGate(): ReactElement | null {

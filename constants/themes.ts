@@ -1,5 +1,9 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  DefaultTheme as PaperDefaultTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import { PALETTES, type Palette, type ThemeName } from '@/constants/palettes';
 import { FONT_FAMILIES, RADII } from '@/constants/tokens';
@@ -15,19 +19,20 @@ export interface Theme {
 function createTheme(name: ThemeName): Theme {
   const colors = PALETTES[name];
   const isDark = name === 'dark';
-  const paperBase = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
     name,
     isDark,
     colors,
     paper: {
-      ...paperBase,
+      // Importing MD3DarkTheme would bundle all of Paper; the palette replaces the colours in use.
+      ...PaperDefaultTheme,
+      dark: isDark,
       roundness: RADII.control,
       fonts: configureFonts({
         config: { fontFamily: FONT_FAMILIES.regular, fontWeight: 'normal', letterSpacing: 0 },
       }),
       colors: {
-        ...paperBase.colors,
+        ...PaperDefaultTheme.colors,
         ...colors,
         onBackground: colors.text,
         onSurface: colors.text,

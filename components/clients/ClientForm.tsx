@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { DuplicateContactNotice } from '@/components/clients/DuplicateContactNot
 import { SkinTypeField } from '@/components/clients/SkinTypeField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useToday } from '@/hooks/useClock';
 import type { WriteResult } from '@/hooks/useWrite';
@@ -37,7 +37,7 @@ export function ClientForm<Saved>({
   const phoneInputRef = useRef<TextInputHandle>(null);
   const form = useForm<ClientInput, unknown, ClientValues>({
     defaultValues: initialInput,
-    resolver: valibotResolver(createClientSchema(today)),
+    resolver: createSchemaResolver(createClientSchema(today)),
   });
   const { control } = form;
 

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { createSchemaResolver } from '@/components/forms/schemaResolver';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -45,7 +45,7 @@ export function ProcedureForm({
   const saveNewProcedure = useWrite(createProcedure);
   const saveChanges = useWrite(updateProcedure);
   const form = useForm<ProcedureInput, unknown, ProcedureValues>({
-    resolver: valibotResolver(createProcedureSchema(listReservedNameKeys(catalog, procedure))),
+    resolver: createSchemaResolver(createProcedureSchema(listReservedNameKeys(catalog, procedure))),
     defaultValues: procedure
       ? toProcedureInput(procedure, formats)
       : buildNewProcedureInput(initialName),
