@@ -1,7 +1,7 @@
 process.env.TZ = 'Europe/Warsaw';
 
 const UNTRANSPILED_PACKAGES =
-  '\\.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@exodus/bytes|@dr\\.pogodin';
+  '\\.pnpm|react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|@exodus/bytes|@mdi/font|@dr\\.pogodin';
 
 function createProject(platform, testMatch) {
   return {
