@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,10 +23,16 @@ function NewClientForm({ navigation, route }: ScreenProps): ReactElement {
   }
 
   function openClient(clientId: string): void {
-    navigation.popTo('Sections', {
-      screen: 'Clients',
-      params: { screen: 'ClientDetail', params: { clientId }, initial: false },
-    });
+    const routes = [{ name: 'Home' }, { name: 'ClientDetail', params: { clientId } }];
+    const sections = navigation.getState().routes[0]?.state?.routes;
+    // The key is absent until the stack has first changed.
+    const target = sections?.find(({ name }) => name === 'Clients')?.state?.key;
+    if (target === undefined) {
+      return navigation.popTo('Sections', { screen: 'Clients', params: { state: { routes } } });
+    }
+    // Unlike nested params, an action respects the guard of an open card's unsaved note.
+    navigation.dispatch({ ...CommonActions.reset({ index: 1, routes }), target });
+    navigation.goBack();
   }
 
   return (
