@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 
 import { useWorkspace } from '@/contexts/WorkspaceContext';
@@ -30,6 +31,7 @@ export function usePagedQuery<Item>({
   keepsPreviousData = false,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   const workspace = useWorkspace();
+  const navigation = useNavigation();
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(workspace, pageParam),
@@ -41,8 +43,10 @@ export function usePagedQuery<Item>({
   });
 
   function loadNextPage(): void {
+    // A covered list can measure as empty and report its end after every page.
+    if (!hasNextPage || !navigation.isFocused()) return;
     // Cancelling a reload in progress would leave the earlier pages stale.
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    void fetchNextPage({ cancelRefetch: false });
   }
   return { data, isError, refetch, loadNextPage };
 }

@@ -1,4 +1,4 @@
-import { and, between, count, desc, eq, gt, inArray, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, gt, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
 
 import { MAX_DURATION_MIN } from '@/constants/limits';
 import type { Orm } from '@/lib/database/database';
@@ -96,7 +96,7 @@ export async function findOverlappingVisits(
   return candidates.filter((candidate) => getEndAt(candidate) > slot.startAt);
 }
 
-/** The planned visit that is in progress at `now` or, failing that, the first one after it. */
+/** The planned visit that is in progress at `now` failing that, the first one after it. */
 export async function loadUpcomingVisit(
   workspace: Workspace,
   now: LocalDateTime,
@@ -132,15 +132,14 @@ export async function loadOverdueVisits(
   { today, limit, retainedVisitIds }: OverdueFilter,
 ): Promise<ScheduledVisit[]> {
   const { orm } = workspace.database;
-  const overdueIds = orm
+  const overdueRows = await orm
     .select({ id: visits.id })
     .from(visits)
     .where(buildOverdueCondition(today))
     .orderBy(desc(visits.startAt))
     .limit(limit);
-  const rows = await selectScheduledVisits(
-    orm,
-    or(inArray(visits.id, overdueIds), inArray(visits.id, retainedVisitIds)),
-  );
+  // One list of ids: with an OR of two, SQLite can choose to scan all visits in start order.
+  const visitIds = [...overdueRows.map(({ id }) => id), ...retainedVisitIds];
+  const rows = await selectScheduledVisits(orm, inArray(visits.id, visitIds));
   return rows.reverse();
 }
