@@ -10,6 +10,8 @@ import type { MemoryFileSystem } from '@/dev/standIns/memoryFileSystem';
 import type { DatabaseDriver, SqlConnection } from '@/platform/database';
 import { createSqlConnection } from '@/platform/native/sqlConnection';
 
+const PAGE_CACHE_KIB = 256 * 1024;
+
 /**
  * The production connection on expo-sqlite's browser build. That database is outside the file
  * stand-in, so snapshots and staged files pass through serialisation.
@@ -26,8 +28,13 @@ export function createBrowserDatabaseDriver(
     };
   }
 
-  const openDatabase = (): Promise<SQLiteDatabase> =>
-    openDatabaseAsync(databaseName, { useNewConnection: true });
+  async function openDatabase(): Promise<SQLiteDatabase> {
+    const database = await openDatabaseAsync(databaseName, { useNewConnection: true });
+    // Browser storage has no operating system cache, so a bulk write that spills takes minutes.
+    await database.execAsync(`pragma cache_size = -${PAGE_CACHE_KIB}`);
+    return database;
+  }
+
   const openCopy = async (path: string): Promise<SQLiteDatabase> =>
     deserializeDatabaseAsync(await fileSystem.readBytes(path), { useNewConnection: true });
 
