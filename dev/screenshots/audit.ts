@@ -17,13 +17,17 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
       Boolean(
         document.querySelector(selector)?.querySelector('svg text, [data-testid=client-initials]'),
       );
+    // For a control that the viewport cuts off, axe compares only the lines above the edge.
+    const isCutOff = (selector: string): boolean =>
+      (document.querySelector(selector)?.getBoundingClientRect().bottom ?? 0) > window.innerHeight;
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) =>
         nodes
           .filter(
             ({ target }) =>
-              id !== 'label-content-name-mismatch' || !hasSymbolicText(String(target)),
+              id !== 'label-content-name-mismatch' ||
+              !(hasSymbolicText(String(target)) || isCutOff(String(target))),
           )
           .map(({ html, failureSummary }) => `axe ${id}: ${html.slice(0, 120)} ${failureSummary}`),
       );
