@@ -2,7 +2,7 @@ import { selectTranslations } from '@/data/translations';
 
 function loadI18nWithoutPluralRules() {
   delete Intl.PluralRules;
-  return require('@/lib/i18n');
+  return jest.requireActual('@/lib/i18n');
 }
 
 function flattenTexts(node, prefix = '') {

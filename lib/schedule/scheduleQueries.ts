@@ -140,6 +140,7 @@ export async function loadOverdueVisits(
     .limit(limit);
   // One list of ids: with an OR of two, SQLite can choose to scan all visits in start order.
   const visitIds = [...overdueRows.map(({ id }) => id), ...retainedVisitIds];
+  if (visitIds.length === 0) return [];
   const rows = await selectScheduledVisits(orm, inArray(visits.id, visitIds));
   return rows.reverse();
 }
