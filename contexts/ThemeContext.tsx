@@ -1,7 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
-import { createContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useDeferredValue,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import type { Palette, ThemeName } from '@/constants/palettes';
 import { THEMES, type Theme } from '@/constants/themes';
@@ -34,6 +40,24 @@ export function ThemeProvider({
 
 export function useTheme(): Theme {
   return useRequiredContext(ThemeContext, 'ThemeContext');
+}
+
+/** While `isHidden`, its subtree takes a new theme after the visible screen has rendered it. */
+export function DeferredThemeProvider({
+  isHidden,
+  children,
+}: {
+  isHidden: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const currentTheme = useTheme();
+  const deferredTheme = useDeferredValue(currentTheme);
+  const theme = isHidden ? deferredTheme : currentTheme;
+  return (
+    <ThemeContext value={theme}>
+      <PaperThemeProvider theme={theme.paper}>{children}</PaperThemeProvider>
+    </ThemeContext>
+  );
 }
 
 /** Returns a hook that gives the style sheet for the current palette. Each is built once. */

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ClientsSection } from '@/app/clients/ClientsSection';
@@ -9,9 +10,14 @@ import { SectionTabBar } from '@/app/navigation/SectionTabBar';
 import { ProceduresSection } from '@/app/procedures/ProceduresSection';
 import { ScheduleSection } from '@/app/schedule/ScheduleSection';
 import { SettingsSection } from '@/app/settings/SettingsSection';
+import { DeferredThemeProvider } from '@/contexts/ThemeContext';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 
 const Tabs = createBottomTabNavigator<SectionTabParams>();
+
+function SectionScene({ children }: { children: ReactNode }): ReactElement {
+  return <DeferredThemeProvider isHidden={!useIsFocused()}>{children}</DeferredThemeProvider>;
+}
 
 export function SectionTabs(): ReactElement {
   const isWide = useIsWideLayout();
@@ -19,6 +25,7 @@ export function SectionTabs(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={(props) => <SectionTabBar {...props} />}
+      screenLayout={({ children }) => <SectionScene>{children}</SectionScene>}
       screenOptions={{
         headerShown: false,
         tabBarPosition: isWide ? 'left' : 'top',
