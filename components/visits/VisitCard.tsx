@@ -54,6 +54,23 @@ export function VisitCard({
     guardWrite(() => navigation.navigate('VisitEdit', { visitId: visit.id }));
   }
 
+  // The keys keep both mounted when a rotation changes their order.
+  const noteCards = (
+    <View key="notes" style={isWide ? layoutStyles.columns : layoutStyles.stack}>
+      {(['noteBefore', 'noteAfter'] as const).map((field) => (
+        <View key={field} style={isWide && layoutStyles.fill}>
+          <VisitNoteCard label={t(`visits.${field}`)} draft={notes[field]} />
+        </View>
+      ))}
+    </View>
+  );
+  // Android may end the app while the camera is open, so the notes are saved first.
+  const photoStrip = (
+    <View key="photos" onTouchStart={notes.autosave}>
+      <VisitPhotoStrip clientId={client.id} visitId={visit.id} />
+    </View>
+  );
+
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -72,17 +89,7 @@ export function VisitCard({
         </View>
       </View>
       <VisitFaceMaps visitId={visit.id} />
-      <View style={isWide ? layoutStyles.columns : layoutStyles.stack}>
-        {(['noteBefore', 'noteAfter'] as const).map((field) => (
-          <View key={field} style={isWide && layoutStyles.fill}>
-            <VisitNoteCard label={t(`visits.${field}`)} draft={notes[field]} />
-          </View>
-        ))}
-      </View>
-      {/* Android may end the app while the camera is open, so the notes are saved first. */}
-      <View onTouchStart={notes.autosave}>
-        <VisitPhotoStrip clientId={client.id} visitId={visit.id} />
-      </View>
+      {isWide ? [noteCards, photoStrip] : [photoStrip, noteCards]}
     </KeyboardAwareScrollView>
   );
 }
