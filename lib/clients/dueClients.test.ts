@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { loadDuePage } from '@/lib/clients/dueClients';
+import { PAGE_SIZE } from '@/lib/clients/paging';
 import { procedures } from '@/lib/database/schema';
 import { addClient, addVisit } from '@/tests/support/records';
 import { createWorkspace } from '@/tests/support/workspace';
@@ -82,12 +83,14 @@ test('a client stays due after the procedure is archived', async () => {
 });
 
 test('pages continue in order from recent due dates to earlier ones', async () => {
-  const expectedDates = Array.from({ length: 90 }, (_, dayCount) => addLocalDays(TODAY, -dayCount));
+  const expectedDates = Array.from({ length: 3.5 * PAGE_SIZE }, (_, dayCount) =>
+    addLocalDays(TODAY, -dayCount),
+  );
   for (const dueDate of expectedDates)
     await addClientWithPeel(`${addLocalDays(dueDate, -21)}T10:00`);
 
   const pages = await Promise.all(
-    [0, 40, 80].map((offset) => loadDuePage(workspace, TODAY, offset)),
+    [0, 1, 2, 3].map((pageIndex) => loadDuePage(workspace, TODAY, pageIndex * PAGE_SIZE)),
   );
 
   expect(pages.flatMap(({ items }) => items.map(({ dueDate }) => dueDate))).toEqual(expectedDates);

@@ -1,4 +1,4 @@
-import { like, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { MIN_PHONE_DIGITS } from '@/constants/limits';
 import { extractSignificantDigits, isSamePhone } from '@/lib/clients/phones';
@@ -36,7 +36,7 @@ async function findByPhone({ database }: Workspace, text: string): Promise<Named
   const candidates = await database.orm
     .select(CONTACT_COLUMNS)
     .from(clients)
-    .where(like(clients.phoneDigits, `%${lastDigits}`))
+    .where(sql`instr(${clients.phoneDigits}, ${lastDigits}) > 0`)
     .orderBy(clients.sortKeyEn);
   return candidates.filter(({ phone }) => phone !== null && isSamePhone(phone, text));
 }

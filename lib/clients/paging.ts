@@ -1,4 +1,5 @@
-export const PAGE_SIZE = 40;
+/** More rows than a tablet shows at once. */
+export const PAGE_SIZE = 20;
 
 export interface Page<Item> {
   items: Item[];
