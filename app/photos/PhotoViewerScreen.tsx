@@ -8,18 +8,18 @@ import { DeletedRecordState } from '@/components/ui/DeletedRecordState';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import type { PhotoGroup } from '@/lib/photos/photoQueries';
 
-type ViewerSessionProps = RootStackParams['PhotoViewer'] & {
+type LoadedViewerProps = RootStackParams['PhotoViewer'] & {
   groups: PhotoGroup[];
   onClose: () => void;
 };
 
-function ViewerSession({
+function LoadedViewer({
   clientId,
   visitId,
   photoId,
   groups,
   onClose,
-}: ViewerSessionProps): ReactElement {
+}: LoadedViewerProps): ReactElement {
   const { t } = useTranslation();
   const clientPhotos = groups.flatMap((group) => group.photos);
   // The order is fixed on opening, so that retagging or moving a photo keeps it on screen.
@@ -62,7 +62,7 @@ export function PhotoViewerScreen({
   return (
     <PhotoGroupsGate clientId={params.clientId} onClose={closeScreen}>
       {(groups) => (
-        <ViewerSession key={params.photoId} {...params} groups={groups} onClose={closeScreen} />
+        <LoadedViewer key={params.photoId} {...params} groups={groups} onClose={closeScreen} />
       )}
     </PhotoGroupsGate>
   );
