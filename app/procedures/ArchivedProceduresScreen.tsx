@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SectionScreenProps } from '@/app/navigation/routes';
 import { ProcedureList } from '@/components/procedures/ProcedureList';
-import { ProcedureMenu } from '@/components/procedures/ProcedureMenu';
-import { ProcedureRow } from '@/components/procedures/ProcedureRow';
+import { EditableProcedureRow } from '@/components/procedures/EditableProcedureRow';
 import { Button } from '@/components/ui/Button';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -49,11 +48,7 @@ export function ArchivedProceduresScreen({
               procedures={archived}
               bottomPadding={SPACING.lg}
               renderRow={(procedure) => (
-                <ProcedureRow
-                  procedure={procedure}
-                  onPress={actions.openEditForm}
-                  trailing={<ProcedureMenu procedure={procedure} actions={actions} />}
-                />
+                <EditableProcedureRow procedure={procedure} actions={actions} />
               )}
             />
           )

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SectionScreenProps } from '@/app/navigation/routes';
-import { ProcedureMenu } from '@/components/procedures/ProcedureMenu';
-import { ProcedureRow } from '@/components/procedures/ProcedureRow';
+import { EditableProcedureRow } from '@/components/procedures/EditableProcedureRow';
 import { ProcedureSearch } from '@/components/procedures/ProcedureSearch';
 import { Button } from '@/components/ui/Button';
 import { Fab } from '@/components/ui/Fab';
@@ -55,11 +54,7 @@ export function ProceduresScreen({ navigation }: SectionScreenProps<'Home'>): Re
             bottomPadding={FAB_CLEARANCE}
             onAdd={actions.openNewForm}
             renderRow={(procedure) => (
-              <ProcedureRow
-                procedure={procedure}
-                onPress={actions.openEditForm}
-                trailing={<ProcedureMenu procedure={procedure} actions={actions} />}
-              />
+              <EditableProcedureRow procedure={procedure} actions={actions} />
             )}
           />
         )}

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ProcedureRow } from '@/components/procedures/ProcedureRow';
 import { IconBox } from '@/components/ui/IconButton';
 import { Menu, type MenuAction } from '@/components/ui/Menu';
 import type { ProcedureActions } from '@/hooks/useProcedureActions';
 import type { Procedure } from '@/lib/database/schema';
 
-export function ProcedureMenu({
-  procedure,
-  actions,
-}: {
+interface EditableProcedureRowProps {
   procedure: Procedure;
   actions: ProcedureActions;
-}): ReactElement {
+}
+
+function ProcedureMenu({ procedure, actions }: EditableProcedureRowProps): ReactElement {
   const { t } = useTranslation();
   const archiveAction: MenuAction = procedure.archived
     ? { title: t('procedures.unarchive'), onSelect: () => actions.unarchiveWithUndo(procedure) }
@@ -32,5 +32,19 @@ export function ProcedureMenu({
     >
       <IconBox icon="dots-vertical" color="textSecondary" />
     </Menu>
+  );
+}
+
+/** A row that opens the edit form, with the procedure's menu at its trailing edge. */
+export function EditableProcedureRow({
+  procedure,
+  actions,
+}: EditableProcedureRowProps): ReactElement {
+  return (
+    <ProcedureRow
+      procedure={procedure}
+      onPress={actions.openEditForm}
+      trailing={<ProcedureMenu procedure={procedure} actions={actions} />}
+    />
   );
 }
