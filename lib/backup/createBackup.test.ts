@@ -2,7 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { loadBackupStatus } from '@/lib/backup/backupStatus';
 import { createBackup, shareBackup } from '@/lib/backup/createBackup';
-import { FREE_SPACE_MARGIN_BYTES } from '@/lib/backup/failures';
+import { FREE_SPACE_MARGIN_BYTES } from '@/lib/freeSpace';
 import { createClient, deleteClient } from '@/lib/clients/clients';
 import { SCHEMA_VERSION } from '@/lib/database/migrate';
 import { getPhotoDirectory } from '@/lib/storagePaths';

@@ -5,7 +5,7 @@ import {
   MANIFEST_ENTRY_NAME,
 } from '@/lib/backup/backupPaths';
 import { buildCurrentStatus } from '@/lib/backup/backupStatus';
-import { assertFreeSpace, detectFullDisk, getMissingBytes } from '@/lib/backup/failures';
+import { assertFreeSpace, detectFullDisk } from '@/lib/backup/failures';
 import { listFileSizes, sumFileSizes, type FileSizes } from '@/lib/backup/fileSizes';
 import {
   countRecords,
@@ -21,6 +21,7 @@ import { createOrm } from '@/lib/database/database';
 import { SCHEMA_VERSION } from '@/lib/database/migrate';
 import { deviceState } from '@/lib/database/schema';
 import { writeUnrestricted } from '@/lib/database/writes';
+import { getMissingBytes } from '@/lib/freeSpace';
 import { preparePhotoDirectory, removeOrphanPhotoFiles } from '@/lib/photos/photoFiles';
 import { getPhotoDirectory, getRecordsDirectory } from '@/lib/storagePaths';
 import type { ChangeTopic, Workspace } from '@/lib/workspace';

@@ -1,4 +1,5 @@
 import { isStorageFullError, listErrorMessages } from '@/lib/errors';
+import { getMissingBytes } from '@/lib/freeSpace';
 import type { FileSystem } from '@/platform/fileSystem';
 
 export type FileDefect =
@@ -20,9 +21,6 @@ export type Failure =
   | { kind: 'storageFull'; missingBytes: number | null }
   | { kind: 'damagedRecords'; detail: string }
   | { kind: 'unexpected'; detail: string };
-
-/** Covers journals, zip headers, and the reserved blocks that Android counts as free. */
-export const FREE_SPACE_MARGIN_BYTES = 20_000_000;
 
 export class BackupFileError extends Error {
   constructor(
@@ -52,13 +50,6 @@ class InsufficientStorageError extends Error {
     super(`Insufficient storage: missingBytes=${missingBytes}`, options);
     this.name = 'InsufficientStorageError';
   }
-}
-
-export async function getMissingBytes(
-  fileSystem: FileSystem,
-  requiredBytes: number,
-): Promise<number> {
-  return Math.max(0, requiredBytes + FREE_SPACE_MARGIN_BYTES - (await fileSystem.getFreeBytes()));
 }
 
 export async function assertFreeSpace(

@@ -2,7 +2,7 @@ import { unzipSync, zipSync } from 'fflate';
 import initSqlJs from 'sql.js';
 
 import { MAX_ARCHIVE_BYTES } from '@/lib/backup/archiveLayout';
-import { FREE_SPACE_MARGIN_BYTES } from '@/lib/backup/failures';
+import { FREE_SPACE_MARGIN_BYTES } from '@/lib/freeSpace';
 import { discardStagedBackup, stageBackup } from '@/lib/backup/stageBackup';
 import { SCHEMA_VERSION } from '@/lib/database/migrate';
 import {

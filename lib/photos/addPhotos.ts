@@ -5,6 +5,7 @@ import type { Orm } from '@/lib/database/database';
 import { clients, photos, visits, type Photo } from '@/lib/database/schema';
 import { writeRecords } from '@/lib/database/writes';
 import { createMissingRecordError, isStorageFullError, UserFacingError } from '@/lib/errors';
+import { getMissingBytes } from '@/lib/freeSpace';
 import { preparePhotoDirectory, removePhotoFiles } from '@/lib/photos/photoFiles';
 import { buildPhotoFilePath, resolvePhotoPath } from '@/lib/storagePaths';
 import type { Workspace } from '@/lib/workspace';
@@ -12,8 +13,6 @@ import type { FileSystem } from '@/platform/fileSystem';
 import type { ImageProcessor } from '@/platform/photos';
 
 const MAX_LONG_EDGE_PX = 2048;
-/** Room for a photo, its temporary copy and the database journal, plus Android's reserved blocks. */
-const MIN_FREE_BYTES = 20_000_000;
 
 export type PhotoDestination = Pick<Photo, 'clientId' | 'visitId' | 'phase'>;
 
@@ -30,10 +29,10 @@ export interface AddPhotosResult {
 
 /** Android's encoder ignores a failed write, so a full disk has to be detected before encoding. */
 async function assertFreeSpace(fileSystem: FileSystem): Promise<void> {
-  const freeBytes = await fileSystem.getFreeBytes();
-  if (freeBytes < MIN_FREE_BYTES) {
+  const missingBytes = await getMissingBytes(fileSystem, 0);
+  if (missingBytes > 0) {
     throw new UserFacingError(
-      `freeBytes=${freeBytes} is below MIN_FREE_BYTES=${MIN_FREE_BYTES}`,
+      `Insufficient storage for a photo: missingBytes=${missingBytes}`,
       'errors.storageFull',
     );
   }
